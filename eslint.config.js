@@ -2,7 +2,7 @@ const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 const { existsSync, readdirSync } = require('node:fs');
 
-const ROOMS = ['domain', 'device', 'services', 'ui', 'features', 'app'];
+const ROOMS = ['domain', 'device', 'services', 'ui', 'parts', 'features', 'app'];
 
 /** What each room may import. docs/architecture.md explains the rooms. */
 const MAY_IMPORT = {
@@ -10,7 +10,8 @@ const MAY_IMPORT = {
   'src/device': ['device', 'domain'],
   'src/services': ['services', 'domain', 'device'],
   'src/ui': ['ui', 'domain'],
-  'src/features': ['features', 'domain', 'device', 'services', 'ui'],
+  'src/parts': ['parts', 'domain', 'device', 'services', 'ui'],
+  'src/features': ['features', 'domain', 'device', 'services', 'ui', 'parts'],
   'src/app': ['app', 'features', 'ui', 'domain'],
   pipeline: ['domain'],
   server: ['domain'],

@@ -1,0 +1,20 @@
+import { useSyncExternalStore } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+let isReduced = false;
+const listeners = new Set<() => void>();
+
+function update(value: boolean): void {
+  isReduced = value;
+  for (const listener of listeners) listener();
+}
+
+void AccessibilityInfo.isReduceMotionEnabled().then(update);
+AccessibilityInfo.addEventListener('reduceMotionChanged', update);
+
+function subscribe(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+export const useReducedMotion = (): boolean => useSyncExternalStore(subscribe, () => isReduced);

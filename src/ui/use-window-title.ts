@@ -1,0 +1,2 @@
+/** Names the browser's tab after the screen in front. Phones have no such title. */
+export function useWindowTitle(_title: string): void {}

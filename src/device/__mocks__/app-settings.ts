@@ -1,0 +1,1 @@
+export const appSettings = { canOpen: true, open: jest.fn() };

@@ -1,0 +1,1 @@
+export const saveFile = jest.fn(async () => {});

@@ -1,0 +1,1 @@
+export const share = { isAvailable: true, text: jest.fn(async () => {}) };

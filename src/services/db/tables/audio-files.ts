@@ -1,0 +1,3 @@
+import { defineTable } from '../table';
+
+export const audioFilesTable = defineTable('audio_files', { reciterId: 'string', surahId: 'number' });

@@ -1,0 +1,3 @@
+import { defineTable } from '../table';
+
+export const favouritesTable = defineTable('favourites', { createdAt: 'number' });

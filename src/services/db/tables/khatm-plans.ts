@@ -1,0 +1,3 @@
+import { defineTable } from '../table';
+
+export const khatmPlansTable = defineTable('khatm_plans', { createdAt: 'number' });

@@ -1,0 +1,3 @@
+import { defineTable } from '../table';
+
+export const settingsTable = defineTable('settings', { json: 'string', savedAt: 'number' });

@@ -1,0 +1,3 @@
+import { defineTable } from '../table';
+
+export const wordMistakesTable = defineTable('word_mistakes', { ayahId: 'number', word: 'number', markedAt: 'number' });

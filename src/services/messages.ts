@@ -1,0 +1,6 @@
+import { i18n } from '@lingui/core';
+import { compileMessage } from '@lingui/message-utils/compileMessage';
+
+i18n.setMessagesCompiler(compileMessage).loadAndActivate({ locale: 'en', messages: {} });
+
+export { i18n };

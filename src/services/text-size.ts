@@ -1,0 +1,15 @@
+import { maxValue, minValue, number, pipe } from 'valibot';
+import { storedValue, type StoredValue } from './db/stored-value';
+
+export type SizeRange = Readonly<{ min: number; max: number; initial: number }>;
+
+/** In dp. A page on a phone has Arabic of about 21, so the largest is over three times that. */
+export const ARABIC_SIZES: SizeRange = { min: 18, max: 80, initial: 28 };
+export const TRANSLATION_SIZES: SizeRange = { min: 12, max: 40, initial: 17 };
+
+function sizeAtom(key: string, { min, max, initial }: SizeRange): StoredValue<number> {
+  return storedValue({ key, schema: pipe(number(), minValue(min), maxValue(max)), initial });
+}
+
+export const arabicSizeAtom = sizeAtom('arabic-size', ARABIC_SIZES);
+export const translationSizeAtom = sizeAtom('translation-size', TRANSLATION_SIZES);

@@ -1,8 +1,9 @@
-module.exports = (api) => {
-  api.cache(true);
-  return {
-    presets: ['babel-preset-expo'],
+module.exports = (api) => ({
+  presets: ['babel-preset-expo'],
+  plugins: [
     // English stays in the code, so it needs no catalogue and is split by route with the rest.
-    plugins: [['@lingui/babel-plugin-lingui-macro', { stripMessageField: false }]],
-  };
-};
+    ['@lingui/babel-plugin-lingui-macro', { stripMessageField: false }],
+    // jest has no `import()` of its own.
+    ...(api.env('test') ? ['@babel/plugin-transform-dynamic-import'] : []),
+  ],
+});

@@ -1,0 +1,1 @@
+export { BadLink as default } from '@/ui/bad-link';

@@ -1,0 +1,3 @@
+import './services/messages';
+import './background-tasks';
+import 'expo-router/entry';

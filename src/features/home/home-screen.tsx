@@ -1,0 +1,22 @@
+import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactNode } from 'react';
+import { IconButton } from '@/ui/icon-button';
+import { Screen } from '@/ui/screen';
+import { Tiles } from './tiles';
+
+/** `children` are the cards of other features. */
+export function HomeScreen({ children }: Readonly<{ children: ReactNode }>): ReactNode {
+  const { t } = useLingui();
+  return (
+    <Screen
+      isRoot
+      title={t`Quran Reader`}
+      actions={<IconButton icon={Settings} label={t`Settings`} onPress={() => router.navigate('/settings')} />}
+    >
+      {children}
+      <Tiles />
+    </Screen>
+  );
+}

@@ -1,0 +1,79 @@
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Clock from 'lucide-react-native/icons/clock';
+import House from 'lucide-react-native/icons/house';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/ui/icon';
+import { Text } from '@/ui/text';
+import { COLUMN_WIDTH, radius, space, useTheme } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
+
+const TABS = [
+  { name: '(home)', label: msg`Home`, icon: House },
+  { name: '(quran)', label: msg`Quran`, icon: BookOpen },
+  { name: '(prayer)', label: msg`Prayer`, icon: Clock },
+  { name: '(more)', label: msg`More`, icon: LayoutGrid },
+];
+
+function TabBar({ state, navigation, insets, children }: BottomTabBarProps & { children: ReactNode }): ReactNode {
+  const { t } = useLingui();
+  const { colors } = useTheme();
+  const ground = {
+    backgroundColor: colors.surface,
+    borderTopColor: colors.border,
+    paddingBottom: insets.bottom,
+    paddingHorizontal: Math.max(insets.left, insets.right),
+  };
+  return (
+    <View role="navigation" style={[styles.bar, ground]}>
+      {children}
+      <View role="tablist" style={styles.tabs}>
+        {TABS.map(({ name, label, icon }) => {
+          const isOpen = state.routes[state.index]?.name === name;
+          const tone = isOpen ? 'accent' : 'muted';
+          function open(): void {
+            // Pressing the open tab again takes its stack back to the first screen.
+            const target = state.routes.find((route) => route.name === name)?.key;
+            navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+            if (!isOpen) navigation.navigate(name);
+          }
+          return (
+            <Touchable key={name} role="tab" aria-selected={isOpen} onPress={open} style={styles.tab}>
+              <View style={[styles.pill, isOpen && { backgroundColor: colors.accentSoft }]}>
+                <Icon icon={icon} tone={tone} />
+              </View>
+              <Text variant="caption" tone={tone} align="center" maxFontSizeMultiplier={1.4}>
+                {t(label)}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+export function AppTabs({ aboveBar }: Readonly<{ aboveBar: ReactNode }>): ReactNode {
+  return (
+    <Tabs
+      backBehavior="history"
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props}>{aboveBar}</TabBar>}
+    >
+      {TABS.map(({ name }) => (
+        <Tabs.Screen key={name} name={name} />
+      ))}
+    </Tabs>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderTopWidth: StyleSheet.hairlineWidth },
+  tabs: { flexDirection: 'row', width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+  tab: { flex: 1, alignItems: 'center', paddingTop: space.sm, paddingBottom: space.xs },
+  pill: { paddingHorizontal: space.lg, paddingVertical: 3, borderRadius: radius.round },
+});

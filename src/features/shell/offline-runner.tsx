@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function OfflineRunner(): ReactNode {
+  return null;
+}

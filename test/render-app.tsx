@@ -1,0 +1,53 @@
+import { act, cleanupAsync, renderAsync } from '@testing-library/react-native';
+import { ExpoRoot } from 'expo-router';
+import { getMockContext } from 'expo-router/testing-library';
+import { FAKED_ADAPTERS } from './device-fakes';
+
+/** These stay loaded through a restart: the renderer, and the fake device with what it stores. */
+const LASTING = [
+  'react',
+  'react/jsx-runtime',
+  'react/jsx-dev-runtime',
+  'react-native',
+  'expo',
+  'expo-router',
+  'expo-router/js-tabs',
+  'expo-sqlite',
+  'react-native-gesture-handler',
+  'react-native-safe-area-context',
+  'react-native-svg',
+  '@legendapp/list/react-native',
+  '@lingui/core',
+  ...FAKED_ADAPTERS,
+];
+
+/** Lets pending promises, such as database writes and lazy modules, run out. Works under fake timers too. */
+export async function settle() {
+  const { setImmediate } = jest.requireActual('node:timers/promises');
+  for (let turn = 0; turn < 5; turn++) await act(() => setImmediate());
+}
+
+/** Opens the whole app at a link, on the modules that the test file has imported. */
+export async function renderApp(url = '/') {
+  const app = await renderAsync(<ExpoRoot context={getMockContext('src/app')} location={url} />);
+  await settle();
+  return app;
+}
+
+/** Ends the app and opens it anew, with nothing but what it stored. The test file's imports of services go stale. */
+export async function restartApp(url = '/') {
+  await cleanupAsync();
+  const loaded = LASTING.map((name) => [name, require(name)]);
+  jest.resetModules();
+  for (const [name, instance] of loaded) jest.doMock(name, () => instance);
+  delete globalThis.__JOTAI_DEFAULT_STORE__;
+  return renderApp(url);
+}
+
+/** `restartApp` with an empty database and no stored values. */
+export async function reinstallApp(url = '/') {
+  await settle();
+  require('expo-sqlite').databases.clear();
+  require('@/device/quick-store').stored.clear();
+  return restartApp(url);
+}

@@ -25,7 +25,7 @@ function project({ watchPlugins, ...preset }) {
     testMatch: ['<rootDir>/src/**/*.test.ts?(x)'],
     testPathIgnorePatterns: ['<rootDir>/src/domain/'],
     transform: {
-      '\\.(dat|ttf|mp3|png|jpg|webp)$': '<rootDir>/test/asset-transformer.js',
+      '\\.(dat|ttf|mp3|png|jpg|webp)$': '<rootDir>/test/asset-transformer.cjs',
       ...preset.transform,
       '\\.mjs$': babel,
     },

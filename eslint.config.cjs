@@ -39,13 +39,13 @@ const impureModules = {
   message: 'The domain has no React and no I/O.',
 };
 const everyIcon = { name: 'lucide-react-native', message: 'Import one icon: lucide-react-native/icons/<name>.' };
-const tests = ['**/*.test.*', '**/__mocks__/**'];
+const tests = ['**/*.test.*', '**/__mocks__/**', 'test/**'];
 
 module.exports = defineConfig([
   expo,
   { ignores: ['dist', '.build', '.expo', 'assets/content', 'android', 'ios'] },
   { settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] } },
-  { files: ['*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  { files: ['**/*.cjs'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['{src,pipeline,server}/**/*.{ts,tsx}'],
     ignores: tests,
@@ -75,4 +75,6 @@ module.exports = defineConfig([
     ignores: tests,
     rules: { 'no-restricted-imports': ['error', { patterns: [impureModules] }] },
   },
+  // jest reloads modules to restart the app, which only `require` can follow.
+  { files: tests, rules: { '@typescript-eslint/no-require-imports': 'off' } },
 ]);

@@ -3,6 +3,8 @@ const { join } = require('node:path');
 
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('dat', 'wasm');
+// The address is written into the code, which Metro would otherwise take from its cache.
+config.cacheVersion = process.env.EXPO_PUBLIC_AUDIO_URL ?? '';
 config.resolver.blockList = [config.resolver.blockList, /[/\\](\.build|audio-library)[/\\]/].flat();
 
 config.resolver.resolveRequest = (context, name, platform) => {

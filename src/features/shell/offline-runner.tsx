@@ -1,5 +1,7 @@
-import type { ReactNode } from 'react';
+import { useEffect } from 'react';
+import { offlineCache } from '@/device/offline-cache';
 
-export function OfflineRunner(): ReactNode {
+export function OfflineRunner(): null {
+  useEffect(() => void offlineCache.prepare(), []);
   return null;
 }

@@ -1,0 +1,73 @@
+import type { ExpoConfig } from 'expo/config';
+
+const ID = 'app.offlinequran.reader';
+const [GREEN, PAPER, NIGHT] = ['#14594A', '#FAF6EA', '#0C100F'];
+const icon = (name: string): string => `./assets/content/icons/${name}.png`;
+
+const config: ExpoConfig = {
+  name: 'Quran Reader',
+  slug: 'offline-quran-reader',
+  version: '0.1.0',
+  scheme: 'quranreader',
+  orientation: 'default',
+  userInterfaceStyle: 'automatic',
+  icon: icon('icon'),
+  ios: {
+    bundleIdentifier: ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: ID,
+    adaptiveIcon: { foregroundImage: icon('adaptive'), monochromeImage: icon('monochrome'), backgroundColor: GREEN },
+    // Without these, expo-notifications silently sets alarms that may come an hour late.
+    permissions: ['android.permission.USE_EXACT_ALARM', 'android.permission.SCHEDULE_EXACT_ALARM'],
+    blockedPermissions: [
+      'android.permission.ACTIVITY_RECOGNITION',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'com.google.android.c2dm.permission.RECEIVE',
+    ],
+  },
+  web: { output: 'single' },
+  plugins: [
+    // First in the list, so that it runs after the plugins whose work it trims.
+    './plugins/with-local-data-only.cjs',
+    './plugins/with-unplug-event.cjs',
+    ['expo-router', { asyncRoutes: { web: 'production', default: false }, sitemap: false }],
+    ['expo-localization', { supportsRTL: true, supportedLocales: ['en', 'ar', 'ur', 'id'] }],
+    [
+      'expo-splash-screen',
+      { image: icon('splash'), imageWidth: 160, backgroundColor: PAPER, dark: { backgroundColor: NIGHT } },
+    ],
+    ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: true }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Your location gives your prayer times and the Qibla. It never leaves this device.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      'expo-sensors',
+      { motionPermission: 'The motion sensors turn the Qibla compass and tell when the phone is tilted.' },
+    ],
+    [
+      'expo-media-library',
+      {
+        photosPermission: false,
+        savePhotosPermission: 'Wallpapers that you choose are added to your photos.',
+        granularPermissions: [],
+      },
+    ],
+    ['expo-notifications', { icon: icon('notification'), color: GREEN }],
+    'expo-background-task',
+    'expo-sqlite',
+  ],
+};
+
+export default config;

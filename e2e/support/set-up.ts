@@ -1,0 +1,5 @@
+import { execFileSync } from 'node:child_process';
+
+export default function setUp() {
+  execFileSync(process.execPath, ['--import', 'tsx', 'test/test-build.ts'], { stdio: 'inherit' });
+}

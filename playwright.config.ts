@@ -1,0 +1,22 @@
+import { defineConfig } from '@playwright/test';
+import { launchOptions } from './scripts/browser';
+
+export default defineConfig({
+  testDir: 'e2e',
+  outputDir: '.build/e2e-results',
+  globalSetup: './e2e/support/set-up.ts',
+  fullyParallel: true,
+  workers: '75%',
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: 'dot',
+  use: {
+    launchOptions: launchOptions(),
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'Europe/London',
+    actionTimeout: 15_000,
+    // Saving the whole app takes a while, so only the tests that go offline allow it.
+    serviceWorkers: 'block',
+  },
+});

@@ -1,0 +1,3 @@
+import { addRecitation } from '../audio/add-recitation';
+
+await addRecitation(process.argv.slice(2));

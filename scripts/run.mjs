@@ -1,0 +1,21 @@
+// Every npm command starts here, with nothing but Node: it installs what is missing, builds stale content, and runs.
+import { spawnSync } from 'node:child_process';
+import { statSync } from 'node:fs';
+
+const [command, ...args] = process.argv.slice(2);
+const changedAt = (path) => statSync(path, { throwIfNoEntry: false })?.mtimeMs ?? 0;
+
+function run(program, ...programArgs) {
+  const { status } = spawnSync(program, programArgs, {
+    stdio: 'inherit',
+    shell: program === 'npm' && process.platform === 'win32',
+  });
+  if (status !== 0) process.exit(status ?? 1);
+}
+
+process.env.EXPO_NO_TELEMETRY ??= '1';
+if (changedAt('node_modules/.package-lock.json') < changedAt('package-lock.json')) {
+  run('npm', 'ci', '--ignore-scripts', '--include=dev');
+}
+if (command !== 'serve') run(process.execPath, '--import', 'tsx', 'pipeline/build-content.ts');
+run(process.execPath, '--import', 'tsx', `scripts/commands/${command}.ts`, ...args);

@@ -2,11 +2,13 @@ import { array, integer, maxValue, minValue, number, object, picklist, pipe, reg
 import type { InferOutput } from 'valibot';
 import { RECITATION_STYLES } from './reciters';
 
-// The backend's paths, relative to its address.
-export const CATALOGUE_PATH = 'audio/catalogue.json';
-export const timingsPath = (reciterId: string): string => `audio/${reciterId}/timings.json`;
-export const surahPath = (reciterId: string, surahId: number): string =>
-  `audio/${reciterId}/${String(surahId).padStart(3, '0')}.mp3`;
+export const threeDigits = (value: number): string => String(value).padStart(3, '0');
+
+// Paths inside the audio library, which the backend serves as /audio/.
+export const CATALOGUE_PATH = 'catalogue.json';
+export const RABBANA_FOLDER = 'rabbana';
+export const timingsPath = (reciterId: string): string => `${reciterId}/timings.json`;
+export const surahPath = (reciterId: string, surahId: number): string => `${reciterId}/${threeDigits(surahId)}.mp3`;
 
 const recordingSchema = object({
   surahId: pipe(number(), integer(), minValue(1), maxValue(114)),
@@ -35,3 +37,9 @@ export type Catalogue = InferOutput<typeof catalogueSchema>;
 export function findRecording(reciter: ListedReciter | undefined, surahId: number): Recording | undefined {
   return reciter?.surahs.find((recording) => recording.surahId === surahId);
 }
+
+export type RabbanaIndex = Readonly<{
+  reciterId: string;
+  /** In the order of the Rabbanas. */
+  clips: readonly Readonly<{ file: string; isWholeAyah: boolean }>[];
+}>;

@@ -21,7 +21,8 @@ export function outlinePoints(glyph: number): readonly [number, number][] {
     const steps = Math.max(1, Math.min(STEPS_PER_CURVE * 4, Math.ceil(Math.hypot(x - fromX, y - fromY) / (BAND / 2))));
     for (let step = 1; step <= steps; step++) {
       const t = step / steps;
-      const along = (from: number, via: number, to: number): number => (1 - t) ** 2 * from + 2 * t * (1 - t) * via + t * t * to;
+      const along = (from: number, via: number, to: number): number =>
+        (1 - t) ** 2 * from + 2 * t * (1 - t) * via + t * t * to;
       points.push([along(fromX, viaX, x), along(fromY, viaY, y)]);
     }
   }

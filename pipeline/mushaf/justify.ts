@@ -52,8 +52,10 @@ function elongate(natural: readonly Shaped[]): Shaped[] {
     const count = (tatweels[join.word]!.get(join.at) ?? 0) + 1;
     const tried = new Map(tatweels[join.word]).set(join.at, count);
     const word = count <= MOST_TATWEELS_PER_JOIN ? elongated(natural[join.word]!, tried) : undefined;
-    if (word && word.width > words[join.word]!.width && widthAt(SNUG_GAP, words.with(join.word, word)) <= LINE_WIDTH) {
-      [words[join.word], tatweels[join.word]] = [word, tried];
+    if (word && widthAt(SNUG_GAP, words.with(join.word, word)) <= LINE_WIDTH) {
+      tatweels[join.word] = tried;
+      // The first tatweel may only undo a ligature, and the next one lengthen it.
+      if (word.width > words[join.word]!.width) words[join.word] = word;
     } else {
       joins = joins.filter((other) => other !== join);
     }

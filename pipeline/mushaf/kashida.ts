@@ -23,14 +23,13 @@ export function joinsOf(word: string): Join[] {
     const endsWord = position + 2 === letters.length;
     if (NEVER_BEFORE.test(next[0]) || (endsWord && /^[ىيئ]/.test(next[0]))) return [];
     const endsGroup = /^[اأإآدذرزوؤة]/.test(next[0]);
-    return [{ at, merit: /^[سشصض]/.test(letter) ? 4 : endsWord ? 3 : endsGroup ? 2 : 1 }];
+    return [{ at, merit: /^[سشصض]/.test(letter) ? 4 : endsWord ? 3 : position === 0 ? -2 : endsGroup ? 2 : 1 }];
   });
 }
 
-const marksOf = ({ glyphs }: Shaped): string =>
-  glyphs.flatMap(({ glyph, isMark }) => (isMark ? glyph : [])).sort().join();
+const marksOf = ({ glyphs }: Shaped): number => glyphs.filter(({ isMark }) => isMark).length;
 
-/** The word with so many tatweels at each join, unless that would cost or change one of its marks. */
+/** The word with so many tatweels at each join, unless that would change the count of its marks. */
 export function elongated(word: Shaped, tatweels: ReadonlyMap<number, number>): Shaped | undefined {
   const text = [...word.text].map((character, index) => TATWEEL.repeat(tatweels.get(index) ?? 0) + character).join('');
   const shaped = quranShaper.shape(text);

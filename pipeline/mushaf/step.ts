@@ -1,4 +1,10 @@
-import { FIRST_PLACEMENT_CODE, type Form, type GlyphTable, type PageData, type Placement } from '@/domain/mushaf/mushaf-data';
+import {
+  FIRST_PLACEMENT_CODE,
+  type Form,
+  type GlyphTable,
+  type PageData,
+  type Placement,
+} from '@/domain/mushaf/mushaf-data';
 import { toAyahId } from '@/domain/quran/ayah';
 import { JUZ_NAMES } from '@/domain/quran/juz-names';
 import { quranSource } from '../quran/source';
@@ -37,7 +43,11 @@ function toPageData({ ayahs, lines }: TypesetPage): PageData {
 function glyphTable(): GlyphTable {
   const ayahs = quranSource();
   const formOf = (text: string): Form => toForm(quranShaper.shape(text));
-  const signs = [quranShaper.shape('۞'), quranShaper.shape('۩'), ...ayahs.map((ayah) => naturalWords(ayah).at(-1)!.shaped)];
+  const signs = [
+    quranShaper.shape('۞'),
+    quranShaper.shape('۩'),
+    ...ayahs.map((ayah) => naturalWords(ayah).at(-1)!.shaped),
+  ];
   return {
     basmala: formOf(ayahs[0]!.text),
     surahTitles: SURAH_TITLES.map(formOf),

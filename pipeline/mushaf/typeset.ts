@@ -11,7 +11,9 @@ export type TypesetPage = Readonly<{ ayahs: readonly SourceAyah[]; lines: readon
 
 /** Lines that the print centres, as page/line, besides those of the first two pages. */
 const CENTRED = new Set(
-  '255/2 528/9 534/6 545/6 586/1 593/2 594/5 600/10 602/5 602/11 602/15 603/10 603/15 604/4 604/9 604/14 604/15'.split(' '),
+  '255/2 528/9 534/6 545/6 586/1 593/2 594/5 600/10 602/5 602/11 602/15 603/10 603/15 604/4 604/9 604/14 604/15'.split(
+    ' ',
+  ),
 );
 
 /** An ayah's words at their natural width, and its number, which the font draws inside a marker. */

@@ -59,7 +59,10 @@ function read(): SourceAyah[] {
     .flatMap((onPage, index) => onPage.map((packaged) => ({ ...packaged, page: index + 1 })))
     .map(({ d, w, page }, index): SourceAyah => {
       const [surah, ayah] = d.split('_').map(Number) as [number, number];
-      const text = w.slice(0, -1).map(({ uthmani }) => uthmani).join(' ');
+      const text = w
+        .slice(0, -1)
+        .map(({ uthmani }) => uthmani)
+        .join(' ');
       const lines = w
         .flatMap(({ uthmani, line }) => wordsOf(uthmani).map(() => line - (page <= 2 ? OPENING_PAGES_SHIFT : 0)))
         .map((line, word) => LINE_CORRECTIONS[d]?.[word + 1] ?? line);

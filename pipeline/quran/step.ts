@@ -27,7 +27,9 @@ export const step: Step = {
     const ayahs = quranSource();
     const starts = (part: 'page' | 'surah'): number[] =>
       ayahs.filter((ayah, index) => ayah[part] !== ayahs[index - 1]?.[part]).map(({ id }) => id);
-    const surahs: PackagedSurah[] = JSON.parse(readFileSync('node_modules/quran-json/dist/chapters/index.json', 'utf8'));
+    const surahs: PackagedSurah[] = JSON.parse(
+      readFileSync('node_modules/quran-json/dist/chapters/index.json', 'utf8'),
+    );
     // Its pages are those of another print, and are never used.
     const { JuzList, HizbQuarterList, SajdaList } = getListsOfRiwaya('Hafs');
     const structure = {

@@ -18,7 +18,8 @@ function translation(id: TranslationId): TranslationTexts {
   // A slip in the source.
   if (id === 'en') surahs[16]![60] = surahs[16]![60]!.replace('angles', 'angels');
   // Diyanet translates some runs of ayahs as one, which the package repeats under each of them.
-  if (id === 'tr') return surahs.flatMap((texts) => texts.map((text, index) => (text === texts[index - 1] ? '' : text)));
+  if (id === 'tr')
+    return surahs.flatMap((texts) => texts.map((text, index) => (text === texts[index - 1] ? '' : text)));
   return surahs.flat();
 }
 

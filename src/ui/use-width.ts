@@ -7,5 +7,8 @@ export function useWidth(): [width: number, onLayout: (event: LayoutChangeEvent)
   const column = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * space.lg;
   const [measured, setMeasured] = useState<number>();
   // A screen behind another measures nothing on the web.
-  return [measured ?? column, ({ nativeEvent: { layout } }) => layout.width > 0 && setMeasured(Math.floor(layout.width))];
+  return [
+    measured ?? column,
+    ({ nativeEvent: { layout } }) => layout.width > 0 && setMeasured(Math.floor(layout.width)),
+  ];
 }

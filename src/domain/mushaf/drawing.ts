@@ -58,7 +58,16 @@ export function toDrawing(table: GlyphTable, layout: Layout, palette: Palette, i
       for (const { index: colored, color, part } of colors) {
         if (colored !== index) continue;
         if (!part) run = runFor(placed, color);
-        else parts.push({ em, scaleX, color, glyphs: [glyph], xs: [x], ys: [y], clip: [x + part[0] * unitX, x + part[1] * unitX] });
+        else
+          parts.push({
+            em,
+            scaleX,
+            color,
+            glyphs: [glyph],
+            xs: [x],
+            ys: [y],
+            clip: [x + part[0] * unitX, x + part[1] * unitX],
+          });
       }
       run.glyphs.push(glyph);
       run.xs.push(x);
@@ -67,11 +76,16 @@ export function toDrawing(table: GlyphTable, layout: Layout, palette: Palette, i
   }
 
   for (const label of layout.labels) draw(label);
-  for (const word of layout.words) draw(word, inking.isHidden?.(word), inking.glyphColors?.(word));
+  const hidden = new Set(layout.words.filter((word) => !word.isMarker && inking.isHidden?.(word)));
+  for (const word of layout.words) draw(word, hidden.has(word), inking.glyphColors?.(word));
+  const blanks = [...hidden].map(({ x, baseline, width }) => `M${x} ${baseline}h${width}`).join('');
   return {
     width: layout.width,
     height: layout.height,
-    shapes: layout.ornaments.map(({ tone, ...shape }) => ({ ...shape, color: palette[tone] })),
+    shapes: [
+      ...layout.ornaments.map(({ tone, ...shape }) => ({ ...shape, color: palette[tone] })),
+      ...(blanks ? [{ path: blanks, color: palette.gold, strokeWidth: 1 }] : []),
+    ],
     runs: [...[...runs.values()].filter(({ glyphs }) => glyphs.length > 0), ...parts],
   };
 }

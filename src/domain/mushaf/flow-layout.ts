@@ -49,7 +49,15 @@ export function flowLayout(table: GlyphTable, words: readonly FlowWord[], { widt
     const y = index * pitch;
     return line.map((word) => {
       x -= gap + word.width;
-      return { ...word, x, y, height: pitch, baseline: y + pitch / 2 + BASELINE_DROP * em, scaleX: 1, isStretched: false };
+      return {
+        ...word,
+        x,
+        y,
+        height: pitch,
+        baseline: y + pitch / 2 + BASELINE_DROP * em,
+        scaleX: 1,
+        isStretched: false,
+      };
     });
   }
   return Array.from({ length: Math.ceil(lines.length / linesPerBlock) }, (_, block) => {

@@ -14,7 +14,11 @@ export type WordRef = Readonly<{ ayah: AyahId; /** From 1. */ word: number }>;
 export type PlacedWord = PlacedForm & Box & WordRef & Readonly<{ isMarker: boolean; isStretched: boolean }>;
 
 /** An SVG path, filled or, if it has a width, stroked. */
-export type Ornament = Readonly<{ path: string; tone: 'gold' | 'accent' | 'accentSoft' | 'page'; strokeWidth?: number }>;
+export type Ornament = Readonly<{
+  path: string;
+  tone: 'gold' | 'accent' | 'accentSoft' | 'page';
+  strokeWidth?: number;
+}>;
 
 /** A page or a flowed passage, in dp from its top left corner. */
 export type Layout = Size &

@@ -18,7 +18,12 @@ export function starPath({ x, y }: Point, radius: number): string {
 
 function rectangle({ x, y, width, height }: Box, inset = 0): string {
   const [left, right, top, bottom] = [x + inset, x + width - inset, y + inset, y + height - inset];
-  return polygon([{ x: left, y: top }, { x: right, y: top }, { x: right, y: bottom }, { x: left, y: bottom }]);
+  return polygon([
+    { x: left, y: top },
+    { x: right, y: top },
+    { x: right, y: bottom },
+    { x: left, y: bottom },
+  ]);
 }
 
 /** Stars that touch tip to tip, each with a smaller one at its heart. */
@@ -40,10 +45,20 @@ export function surahFrame(box: Box, em: number): Ornament[] {
   const perSide = Math.max(1, Math.floor((box.width / 2 - 4 * em) / (2 * radius)));
   const reach = box.width / 2 - inset - line;
   const centres = [-1, 1].flatMap((side) =>
-    Array.from({ length: perSide }, (_, index) => ({ x: middle.x + side * (reach - radius * (2 * index + 1)), y: middle.y })),
+    Array.from({ length: perSide }, (_, index) => ({
+      x: middle.x + side * (reach - radius * (2 * index + 1)),
+      y: middle.y,
+    })),
   );
   const tip = reach - 2 * radius * perSide;
-  const outline = [[-tip, 0], [radius - tip, -radius], [tip - radius, -radius], [tip, 0], [tip - radius, radius], [radius - tip, radius]];
+  const outline = [
+    [-tip, 0],
+    [radius - tip, -radius],
+    [tip - radius, -radius],
+    [tip, 0],
+    [tip - radius, radius],
+    [radius - tip, radius],
+  ];
   const panel = polygon(outline.map(([x, y]) => ({ x: middle.x + x!, y: middle.y + y! })));
   return [
     { path: rectangle(box, inset), tone: 'accentSoft' },
@@ -59,7 +74,10 @@ export function surahFrame(box: Box, em: number): Ornament[] {
 export function pageFrame(corner: Point, cell: number, columns: number, rows: number): Ornament[] {
   const box = { ...corner, width: columns * cell, height: rows * cell };
   const line = cell * 0.03;
-  const centres = Array.from({ length: columns * rows }, (_, index) => [index % columns, Math.floor(index / columns)] as const)
+  const centres = Array.from(
+    { length: columns * rows },
+    (_, index) => [index % columns, Math.floor(index / columns)] as const,
+  )
     .filter(([column, row]) => column === 0 || row === 0 || column === columns - 1 || row === rows - 1)
     .map(([column, row]) => ({ x: box.x + (column + 0.5) * cell, y: box.y + (row + 0.5) * cell }));
   return [

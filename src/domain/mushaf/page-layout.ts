@@ -14,6 +14,7 @@ import { pageFrame, surahFrame } from './ornaments';
 // In em. The side margins leave room for pause marks that hang past a line's end.
 const TEXT_WIDTH = LINE_WIDTH / UNITS_PER_EM;
 const PAGE_WIDTH = TEXT_WIDTH + 1.1;
+const OPENING_TEXT_WIDTH = 15.4;
 const END_MARGIN = 0.3;
 const LEAST_PITCH = 1.8;
 const MOST_PITCH = 2.5;
@@ -24,12 +25,13 @@ export const BASELINE_DROP = 0.3;
 /** The least height of a page, as a multiple of its width. */
 export const PAGE_ASPECT = (LINES_PER_PAGE * LEAST_PITCH + 2 * END_MARGIN) / PAGE_WIDTH;
 
-type Measure = Readonly<{ em: number; pitch: number; top: number; frame: Ornament[] }>;
+/** `headingWidth` is that of a surah's frame. */
+type Measure = Readonly<{ em: number; pitch: number; top: number; headingWidth: number; frame: Ornament[] }>;
 
 function fullPage({ width, height }: Size): Measure {
   const em = Math.min(width, height / PAGE_ASPECT) / PAGE_WIDTH;
   const pitch = Math.min((height - 2 * END_MARGIN * em) / LINES_PER_PAGE, MOST_PITCH * em);
-  return { em, pitch, top: (height - pitch * LINES_PER_PAGE) / 2, frame: [] };
+  return { em, pitch, top: (height - pitch * LINES_PER_PAGE) / 2, headingWidth: TEXT_WIDTH * em, frame: [] };
 }
 
 /** Pages 1 and 2: eight lines inside a border. */
@@ -38,9 +40,16 @@ function openingPage(size: Size, lineCount: number): Measure {
   const cell = (fullPage(size).em * (PAGE_WIDTH - 0.7)) / columns;
   const rows = Math.min(25, Math.floor(size.height / cell - 0.5));
   const corner = { x: (size.width - columns * cell) / 2, y: (size.height - rows * cell) / 2 };
-  const em = ((columns - 2.8) * cell) / TEXT_WIDTH;
+  const headingWidth = (columns - 2.8) * cell;
+  const em = headingWidth / OPENING_TEXT_WIDTH;
   const pitch = ((rows - 3) * cell) / (lineCount + 0.5);
-  return { em, pitch, top: (size.height - pitch * lineCount) / 2, frame: pageFrame(corner, cell, columns, rows) };
+  return {
+    em,
+    pitch,
+    top: (size.height - pitch * lineCount) / 2,
+    headingWidth,
+    frame: pageFrame(corner, cell, columns, rows),
+  };
 }
 
 export function centredForm(table: GlyphTable, form: Form, line: Box, em: number): PlacedForm {
@@ -58,19 +67,34 @@ export function surahHeading(table: GlyphTable, surah: number, line: Box, em: nu
 /** Fits a page into `size`. The text takes the width, or the height if that is less, and the lines spread out. */
 export function layoutPage(table: GlyphTable, page: PageData, firstAyah: AyahId, size: Size): Layout {
   const isOpening = page.lines.length < LINES_PER_PAGE;
-  const { em, pitch, top, frame } = isOpening ? openingPage(size, page.lines.length) : fullPage(size);
+  const { em, pitch, top, headingWidth, frame } = isOpening ? openingPage(size, page.lines.length) : fullPage(size);
   const unit = em / UNITS_PER_EM;
   const queue = page.ayahs.flatMap(({ forms }, index) =>
-    forms.map((form, at) => ({ form, ayah: (firstAyah + index) as AyahId, word: at + 1, isMarker: at === forms.length - 1 })),
+    forms.map((form, at) => ({
+      form,
+      ayah: (firstAyah + index) as AyahId,
+      word: at + 1,
+      isMarker: at === forms.length - 1,
+    })),
   );
   const [words, labels, ornaments]: [PlacedWord[], PlacedForm[], Ornament[]] = [[], [], frame];
 
   page.lines.forEach((line, index) => {
-    const box = { x: (size.width - TEXT_WIDTH * em) / 2, y: top + index * pitch, width: TEXT_WIDTH * em, height: pitch };
+    const box = {
+      x: (size.width - TEXT_WIDTH * em) / 2,
+      y: top + index * pitch,
+      width: TEXT_WIDTH * em,
+      height: pitch,
+    };
     if (line === 'basmala') {
       labels.push(centredForm(table, table.basmala, box, em));
     } else if ('surah' in line) {
-      const [title, border] = surahHeading(table, line.surah, box, em);
+      const [title, border] = surahHeading(
+        table,
+        line.surah,
+        { ...box, x: (size.width - headingWidth) / 2, width: headingWidth },
+        em,
+      );
       labels.push(title);
       ornaments.push(...border);
     } else {
@@ -82,7 +106,20 @@ export function layoutPage(table: GlyphTable, page: PageData, firstAyah: AyahId,
         const width = formWidth(table, form) * unit * scaleX;
         x -= gap * unit + width;
         const isStretched = form !== natural;
-        words.push({ ayah, word, isMarker, isStretched, form, x, y: box.y, width, height: pitch, baseline, em, scaleX });
+        words.push({
+          ayah,
+          word,
+          isMarker,
+          isStretched,
+          form,
+          x,
+          y: box.y,
+          width,
+          height: pitch,
+          baseline,
+          em,
+          scaleX,
+        });
       });
     }
   });

@@ -1,0 +1,81 @@
+import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
+import { useAtomValue } from 'jotai';
+import BookText from 'lucide-react-native/icons/book-text';
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { AYAH_COUNT, ayahsIn, FIRST_AYAH, type AyahId } from '@/domain/quran/ayah';
+import { pageOf } from '@/domain/quran/pages';
+import { useCached } from '@/services/lazy-cache';
+import { usePageData, useTypeface } from '@/services/mushaf';
+import { arabicSizeAtom } from '@/services/text-size';
+import { activeTranslationAtom, translationTexts } from '@/services/translations';
+import { List, type ListRef } from '@/ui/list';
+import { Loading } from '@/ui/loading';
+import { StateMessage } from '@/ui/state-message';
+import { AyahRow } from './ayah-row';
+import type { ReadingAids } from './reading-aids';
+
+const ALL_AYAHS = ayahsIn({ first: FIRST_AYAH, last: AYAH_COUNT as AyahId });
+
+/** For this long after the list is sent somewhere, rows are still being measured and it is not the reader who scrolls. */
+const SETTLING_MS = 600;
+/** Keeps the last pixel of the ayah before out of view. */
+const PAST_THE_RULE = -2;
+
+type Props = Readonly<{ ayah: AyahId; isTranslated: boolean; aids: ReadingAids; onScrollTo: (ayah: AyahId) => void }>;
+
+function ScrollingAyahs({ ayah, isTranslated, aids, onScrollTo }: Props): ReactNode {
+  const list = useRef<ListRef>(null);
+  const [openedAt] = useState(ayah);
+  const shown = useRef({ ayah: undefined as AyahId | undefined, settlesAt: Infinity });
+  const size = useAtomValue(arabicSizeAtom);
+
+  useEffect(() => {
+    if (shown.current.ayah === ayah) return;
+    if (shown.current.ayah)
+      void list.current?.scrollToIndex({ index: ayah - 1, animated: false, viewOffset: PAST_THE_RULE });
+    shown.current = { ayah, settlesAt: Date.now() + SETTLING_MS };
+  }, [ayah]);
+
+  function onFirstVisible({ item }: { item: AyahId }): void {
+    if (Date.now() < shown.current.settlesAt || item === shown.current.ayah) return;
+    shown.current.ayah = item;
+    onScrollTo(item);
+  }
+  return (
+    <List
+      ref={list}
+      testID="ayah-list"
+      data={ALL_AYAHS}
+      extraData={useMemo(() => [aids, isTranslated], [aids, isTranslated])}
+      keyExtractor={String}
+      renderItem={({ item }) => <AyahRow ayah={item} isTranslated={isTranslated} aids={aids} />}
+      estimatedItemSize={(isTranslated ? 170 : 60) + (size * size) / 6}
+      initialScrollIndex={{ index: openedAt - 1, viewOffset: PAST_THE_RULE }}
+      onFirstVisibleItemChanged={onFirstVisible}
+    />
+  );
+}
+
+/** The translation view and large print: the whole Quran as one list. */
+export function AyahList(props: Props): ReactNode {
+  const { t } = useLingui();
+  const translation = useAtomValue(activeTranslationAtom);
+  // The list opens once its first rows can take their true heights.
+  const [firstPage] = useState(pageOf(props.ayah));
+  const texts = useCached(translationTexts, (props.isTranslated && translation) || undefined);
+  const [typeface, page] = [useTypeface(), usePageData(firstPage)];
+
+  if (props.isTranslated && !translation) {
+    const action = { label: t`Translation Settings`, onPress: () => router.push('/settings/translation') };
+    return (
+      <StateMessage
+        icon={BookText}
+        title={t`Choose a translation`}
+        message={t`Ten come with the app.`}
+        action={action}
+      />
+    );
+  }
+  return typeface && page && (texts || !props.isTranslated) ? <ScrollingAyahs {...props} /> : <Loading />;
+}

@@ -1,0 +1,71 @@
+import { useLingui } from '@lingui/react/macro';
+import { useAtomValue } from 'jotai';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronsLeft from 'lucide-react-native/icons/chevrons-left';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Flag from 'lucide-react-native/icons/flag';
+import type { ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { isHidden, wordKey, type Hiding } from '@/domain/hifz/hiding';
+import { ayahsIn, type AyahId, type AyahRange } from '@/domain/quran/ayah';
+import { wordsOf } from '@/domain/quran/words';
+import { useShortcuts } from '@/parts/use-shortcuts';
+import { loadAyahText } from '@/services/mushaf';
+import { mistakesAtom, toggleMistake } from '@/services/word-mistakes';
+import { COLUMN_WIDTH } from '@/ui/theme';
+import { BarButton } from './bar-button';
+import type { HideAndReveal } from './use-hide-and-reveal';
+
+type Props = Readonly<{
+  hide: HideAndReveal;
+  hiding: Hiding;
+  /** The ayahs in view, and what to do once they all show. */
+  inView: AyahRange;
+  turnOnward: () => void;
+  onReveal: (ayah: AyahId) => void;
+}>;
+
+export function HideBar({ hide, hiding, inView, turnOnward, onReveal }: Props): ReactNode {
+  const { t } = useLingui();
+  const { lastRevealed } = hide;
+  const isMistake = useAtomValue(mistakesAtom).has(lastRevealed ? wordKey(lastRevealed) : '');
+
+  async function revealNext(extent: 'word' | 'ayah'): Promise<void> {
+    for (const ayah of ayahsIn(inView)) {
+      const words = wordsOf(await loadAyahText(ayah));
+      const index = words.findIndex((_, at) => isHidden(hiding, { ayah, word: at + 1 }));
+      if (index < 0) continue;
+      hide.reveal({ ayah, word: index + 1 }, extent);
+      onReveal(ayah);
+      return AccessibilityInfo.announceForAccessibility(
+        extent === 'word' ? words[index]! : words.slice(index).join(' '),
+      );
+    }
+    turnOnward();
+  }
+  const [nextWord, nextAyah] = [() => void revealNext('word'), () => void revealNext('ayah')];
+  const markMistake = (): void => void (lastRevealed && toggleMistake(lastRevealed));
+  useShortcuts({ ' ': nextWord, Enter: nextAyah, m: markMistake });
+
+  return (
+    <View style={styles.bar}>
+      <BarButton icon={ChevronLeft} caption={t`Next word`} onPress={nextWord} />
+      <BarButton icon={ChevronsLeft} caption={t`Next ayah`} onPress={nextAyah} />
+      <BarButton
+        icon={Flag}
+        caption={t`Mistake`}
+        isOn={isMistake}
+        filled={isMistake}
+        disabled={!lastRevealed}
+        onPress={markMistake}
+      />
+      <BarButton icon={EyeOff} caption={t`Hide again`} onPress={() => hide.hide(hiding.keepsFirstWords)} />
+      <BarButton icon={Eye} caption={t`Show all`} onPress={hide.showAll} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+});

@@ -1,0 +1,82 @@
+import { useLayoutEffect, useMemo, useRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import type { Point } from '@/domain/mushaf/layout';
+
+export type PageGestureHandlers = Readonly<{
+  /** `total` is the whole drag so far, `step` its latest part. */
+  onDrag: (total: Point, step: Point) => void;
+  onDragEnd: (total: Point, velocity: Point) => void;
+  onPinch: (factor: number, focus: Point) => void;
+  onPinchEnd: () => void;
+  onTap: (point: Point) => void;
+  /** Without it a tap is reported at once, with no wait for a second. */
+  onDoubleTap?: (point: Point) => void;
+  /** A long press, or a right-click. */
+  onHold: (point: Point) => void;
+  onWheel: (step: Point) => void;
+}>;
+
+export function PageGestures({ children, ...handlers }: PageGestureHandlers & { children: ReactNode }): ReactNode {
+  const latest = useRef(handlers);
+  useLayoutEffect(() => void (latest.current = handlers));
+  const hasDoubleTap = handlers.onDoubleTap !== undefined;
+
+  const gesture = useMemo(() => {
+    const total = (event: { translationX: number; translationY: number }): Point => ({
+      x: event.translationX,
+      y: event.translationY,
+    });
+    const drag = Gesture.Pan()
+      .withTestId('page-drag')
+      .maxPointers(1)
+      .onChange((event) => latest.current.onDrag(total(event), { x: event.changeX, y: event.changeY }))
+      .onEnd((event, isDone) =>
+        latest.current.onDragEnd(isDone ? total(event) : { x: 0, y: 0 }, { x: event.velocityX, y: event.velocityY }),
+      );
+    const pinch = Gesture.Pinch()
+      .onChange((event) => latest.current.onPinch(event.scaleChange, { x: event.focalX, y: event.focalY }))
+      .onEnd(() => latest.current.onPinchEnd());
+    const hold = Gesture.LongPress()
+      .withTestId('page-hold')
+      .minDuration(400)
+      .onStart((point) => latest.current.onHold(point));
+    const doubleTap = Gesture.Tap()
+      .enabled(hasDoubleTap)
+      .numberOfTaps(2)
+      .maxDelay(220)
+      .maxDistance(30)
+      .onStart((point) => latest.current.onDoubleTap?.(point));
+    const tap = Gesture.Tap()
+      .withTestId('page-tap')
+      .maxDuration(380)
+      .maxDistance(10)
+      .onStart((point) => latest.current.onTap(point));
+    for (const each of [drag, pinch, hold, doubleTap, tap]) each.runOnJS(true);
+    return Gesture.Race(
+      Gesture.Simultaneous(pinch, drag),
+      hold,
+      hasDoubleTap ? Gesture.Exclusive(doubleTap, tap) : tap,
+    );
+  }, [hasDoubleTap]);
+
+  const mouse = {
+    onWheel: ({ deltaX, deltaY }: WheelEvent) => handlers.onWheel({ x: -deltaX, y: -deltaY }),
+    onContextMenu: (event: MouseEvent) => {
+      event.preventDefault();
+      const { left, top } = (event.currentTarget as Element).getBoundingClientRect();
+      handlers.onHold({ x: event.clientX - left, y: event.clientY - top });
+    },
+  };
+  return (
+    <GestureHandlerRootView style={styles.fill}>
+      <GestureDetector gesture={gesture} enableContextMenu>
+        <View collapsable={false} style={styles.fill} {...mouse}>
+          {children}
+        </View>
+      </GestureDetector>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1, overflow: 'hidden' } });

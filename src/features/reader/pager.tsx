@@ -1,0 +1,151 @@
+import { useEffect, useImperativeHandle, useLayoutEffect, useRef, useState, type ReactNode, type Ref } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
+import { haptics } from '@/device/haptics';
+import { wordAt, type Layout, type PlacedWord, type Point } from '@/domain/mushaf/layout';
+import { pageLeft, pagesOnSheet, sheetOf, toSheetPoint, turnOfSwipe, type Arrangement } from '@/domain/mushaf/viewport';
+import { PAGE_COUNT, toPageNumber, type PageNumber } from '@/domain/quran/page-number';
+import { useShortcuts } from '@/parts/use-shortcuts';
+import { loadPage } from '@/services/mushaf';
+import { Directed } from '@/ui/directed';
+import { useTheme } from '@/ui/theme';
+import { useReducedMotion } from '@/ui/use-reduced-motion';
+import { MushafPage } from './mushaf-page';
+import { PageGestures } from './page-gestures';
+import { GLIDE_MS, PageMotion } from './page-motion';
+import type { ReadingAids } from './reading-aids';
+import { useDrawnSheets } from './use-drawn-sheets';
+
+export type PagerControls = Readonly<{ zoomBy: (factor: number) => void }>;
+
+type Props = Readonly<{
+  page: PageNumber;
+  arrangement: Arrangement;
+  aids: ReadingAids;
+  onTurn: (step: number) => void;
+  onTap: () => void;
+  ref: Ref<PagerControls>;
+}>;
+
+const DOUBLE_TAP_ZOOM = 2;
+const PAGES_READ_AHEAD = 4;
+
+export function Pager({ page, arrangement, aids, onTurn, onTap, ref }: Props): ReactNode {
+  const { room, pagesPerSheet } = arrangement;
+  const { colors } = useTheme();
+  const glides = !useReducedMotion();
+  const [motion] = useState(() => new PageMotion());
+  const [layouts] = useState(() => new Map<PageNumber, Layout>());
+  /** The zoom that the sheet in view is drawn for. It follows a pinch once that ends. */
+  const [drawnZoom, setDrawnZoom] = useState(1);
+  const [sheet, count] = [sheetOf(page, arrangement), PAGE_COUNT / pagesPerSheet];
+  const [swipedTo, setSwipedTo] = useState<number>();
+  const wasSwiped = glides && swipedTo === sheet;
+  const drawnSheets = useDrawnSheets(sheet, count, wasSwiped ? GLIDE_MS : 30);
+  const dragAxis = useRef<'turn' | 'pan'>(undefined);
+
+  useLayoutEffect(() => motion.slideTo(sheet * room.width, wasSwiped), [motion, sheet, room.width, wasSwiped]);
+  // A new page is read from its top right corner.
+  useLayoutEffect(() => motion.panBy({ x: -Infinity, y: Infinity }, arrangement), [motion, sheet, arrangement]);
+  useEffect(() => {
+    for (const ahead of [page - PAGES_READ_AHEAD, page + PAGES_READ_AHEAD].map(toPageNumber)) {
+      // A page that fails to load says so when it is shown.
+      if (ahead) loadPage(ahead).catch(() => {});
+    }
+  }, [page]);
+
+  function zoomTo(zoom: number, focus: Point): void {
+    motion.zoomTo(zoom, focus, arrangement, glides);
+    setDrawnZoom(motion.viewport.zoom);
+  }
+  const zoomBy = (factor: number): void => zoomTo(motion.viewport.zoom * factor, { x: room.width, y: 0 });
+  const scrollBy = (share: number): void => motion.panBy({ x: 0, y: room.height * share }, arrangement, glides);
+  useImperativeHandle(ref, () => ({ zoomBy }));
+  useShortcuts({
+    '+': () => zoomBy(1.5),
+    '=': () => zoomBy(1.5),
+    '-': () => zoomBy(1 / 1.5),
+    ArrowUp: () => scrollBy(0.3),
+    ArrowDown: () => scrollBy(-0.3),
+  });
+
+  function wordUnder(point: Point): PlacedWord | undefined {
+    const { x, y } = toSheetPoint(motion.viewport, point);
+    const index = x < pageLeft(0, arrangement) ? pagesPerSheet - 1 : 0;
+    const layout = layouts.get(pagesOnSheet(sheet, arrangement)[index]!);
+    return layout && wordAt(layout, { x: x - pageLeft(index, arrangement), y });
+  }
+  function drag(total: Point, step: Point): void {
+    dragAxis.current ??= motion.viewport.zoom === 1 && Math.abs(step.x) >= Math.abs(step.y) ? 'turn' : 'pan';
+    if (dragAxis.current === 'pan') return motion.panBy(step, arrangement);
+    motion.slideTo(Math.min(Math.max(sheet * room.width + total.x, -24), (count - 1) * room.width + 24));
+  }
+  function endDrag(total: Point, velocity: Point): void {
+    const wasPanning = dragAxis.current === 'pan';
+    dragAxis.current = undefined;
+    if (wasPanning) return motion.panBy({ x: velocity.x * 0.15, y: velocity.y * 0.15 }, arrangement, glides);
+    const step = turnOfSwipe(total.x, velocity.x, room.width);
+    if (step === 0 || sheet + step < 0 || sheet + step >= count) return motion.slideTo(sheet * room.width, glides);
+    setSwipedTo(sheet + step);
+    onTurn(step);
+  }
+  function tap(point: Point): void {
+    const word = aids.tapWord && wordUnder(point);
+    if (!word || !aids.tapWord?.(word)) onTap();
+  }
+  function hold(point: Point): void {
+    const word = wordUnder(point);
+    if (!word) return;
+    haptics.tick();
+    aids.openMenu({ ayah: word.ayah, word: word.isMarker ? undefined : word.word });
+  }
+
+  const zoomTransform = [{ translateX: motion.x }, { translateY: motion.y }, { scale: motion.zoom }];
+  return (
+    <Directed direction="ltr" style={styles.fill}>
+      <PageGestures
+        onDrag={drag}
+        onDragEnd={endDrag}
+        onPinch={(factor, focus) => motion.zoomTo(motion.viewport.zoom * factor, focus, arrangement)}
+        onPinchEnd={() => setDrawnZoom(motion.viewport.zoom)}
+        onTap={tap}
+        onDoubleTap={
+          aids.isHidden ? undefined : (point) => zoomTo(motion.viewport.zoom > 1 ? 1 : DOUBLE_TAP_ZOOM, point)
+        }
+        onHold={hold}
+        onWheel={(step) => motion.panBy(step, arrangement)}
+      >
+        <Animated.View style={[StyleSheet.absoluteFill, { transform: [{ translateX: motion.slide }] }]}>
+          {drawnSheets.map(
+            (drawn, slot) =>
+              drawn !== undefined && (
+                <View key={slot} style={[styles.slot, room, { transform: [{ translateX: -drawn * room.width }] }]}>
+                  <Animated.View style={[styles.sheet, arrangement.sheet, { transform: zoomTransform }]}>
+                    {pagesOnSheet(drawn, arrangement).map((number, index) => (
+                      <MushafPage
+                        key={index}
+                        page={number}
+                        size={arrangement.page}
+                        left={pageLeft(index, arrangement)}
+                        zoom={drawn === sheet ? drawnZoom : 1}
+                        isInView={drawn === sheet}
+                        aids={aids}
+                        layouts={layouts}
+                      />
+                    ))}
+                    {pagesPerSheet === 2 && <View style={[styles.spine, { backgroundColor: colors.border }]} />}
+                  </Animated.View>
+                </View>
+              ),
+          )}
+        </Animated.View>
+      </PageGestures>
+    </Directed>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  slot: { position: 'absolute', overflow: 'hidden' },
+  sheet: { transformOrigin: '0px 0px' },
+  spine: { position: 'absolute', left: '50%', top: 12, bottom: 12, width: 1 },
+});

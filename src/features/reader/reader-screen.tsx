@@ -1,0 +1,156 @@
+import { useAtomValue } from 'jotai';
+import { useCallback, useMemo, useRef, useState, type ComponentType, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { bookmarkId } from '@/domain/bookmark';
+import type { WordRef } from '@/domain/mushaf/layout';
+import { AYAH_COUNT, FIRST_AYAH, type AyahId, type AyahRange } from '@/domain/quran/ayah';
+import type { Purpose } from '@/domain/quran/links';
+import { useKeepAwake } from '@/parts/use-keep-awake';
+import { useShortcuts } from '@/parts/use-shortcuts';
+import { bookmarkIdsAtom, toggleBookmark } from '@/services/bookmarks';
+import { goToProblem } from '@/services/go-to-problem';
+import { BadLink } from '@/ui/bad-link';
+import { lazyPart } from '@/ui/lazy-part';
+import { TOUCH_SIZE, useTheme } from '@/ui/theme';
+import { useStableCallback } from '@/ui/use-stable-callback';
+import { Pager, type PagerControls } from './pager';
+import { ReaderHeader } from './reader-header';
+import { parseReaderLink, type ReaderLink, type ReaderParams } from './reader-link';
+import type { OpenSheet } from './reader-sheets';
+import { ReaderToolbar, type ToolbarAction } from './reader-toolbar';
+import type { MenuTarget } from './reading-aids';
+import { useHideAndReveal } from './use-hide-and-reveal';
+import { useReader } from './use-reader';
+import { useReadingAids } from './use-reading-aids';
+
+const AyahList = lazyPart(async () => (await import('./ayah-list')).AyahList);
+const HideBar = lazyPart(async () => (await import('./hide-bar')).HideBar);
+const ReaderSheets = lazyPart(async () => (await import('./reader-sheets')).ReaderSheets);
+
+/** What other features get to draw their bars at the foot of the reader. */
+export type FootProps = Readonly<{
+  purpose: Purpose;
+  onSheet: AyahRange;
+  jumpTo: (ayah: AyahId) => void;
+  hideAgain: () => void;
+}>;
+
+type Props = Readonly<{ params: ReaderParams; Foot: ComponentType<FootProps> }>;
+
+export function ReaderScreen({ params, Foot }: Props): ReactNode {
+  const link = useMemo(() => parseReaderLink(params), [params]);
+  return 'kind' in link ? <BadLink message={goToProblem(link)} /> : <OpenReader link={link} Foot={Foot} />;
+}
+
+function OpenReader({ link, Foot }: Readonly<{ link: ReaderLink; Foot: Props['Foot'] }>): ReactNode {
+  const { colors } = useTheme();
+  const [insets, window] = [useSafeAreaInsets(), useWindowDimensions()];
+  const padding = {
+    paddingTop: insets.top,
+    paddingBottom: insets.bottom,
+    paddingHorizontal: Math.max(insets.left, insets.right),
+  };
+  // The first page is drawn for the room that the header and toolbar usually leave, without waiting to be measured.
+  const [room, setRoom] = useState({
+    width: Math.floor(window.width - 2 * padding.paddingHorizontal),
+    height: Math.floor(window.height - insets.top - insets.bottom - 2 * TOUCH_SIZE - 2),
+  });
+  function measure({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.height > 0) setRoom({ width: Math.floor(layout.width), height: Math.floor(layout.height) });
+  }
+
+  const reader = useReader(link, room);
+  const { ayah, view, onSheet, turn } = reader;
+  const hide = useHideAndReveal(link.purpose.for === 'revision');
+  const pager = useRef<PagerControls>(null);
+  const [sheet, setSheet] = useState<OpenSheet>();
+  const [showsToolbar, setShowsToolbar] = useState(true);
+  const aids = useReadingAids({
+    selected: sheet?.kind === 'menu' ? sheet.target.ayah : reader.sought,
+    hide,
+    openMenu: useCallback((target: MenuTarget) => setSheet({ kind: 'menu', target }), []),
+    explainWord: useCallback((word: WordRef) => setSheet({ kind: 'tajweed', word }), []),
+  });
+
+  const actions: Record<ToolbarAction, () => void> = {
+    next: () => turn(1),
+    previous: () => turn(-1),
+    bookmark: () => void toggleBookmark({ kind: 'page', ayah }),
+    'go-to': () => setSheet({ kind: 'go-to' }),
+    translation: reader.toggleTranslation,
+    play: reader.togglePlay,
+  };
+  const act = useStableCallback((action: ToolbarAction) => actions[action]());
+  const openOptions = useCallback(() => setSheet({ kind: 'options' }), []);
+  const isBookmarked = useAtomValue(bookmarkIdsAtom).has(bookmarkId({ kind: 'page', ayah }));
+  useKeepAwake();
+  useShortcuts({
+    ArrowLeft: actions.next,
+    ArrowRight: actions.previous,
+    ...(view === 'page' && { PageDown: actions.next, PageUp: actions.previous }),
+    b: actions.bookmark,
+    g: actions['go-to'],
+    t: actions.translation,
+    p: actions.play,
+  });
+
+  const inHeader = view === 'page' ? onSheet : { first: ayah, last: ayah };
+  return (
+    <View role="main" style={[styles.fill, padding, { backgroundColor: colors.page }]}>
+      <ReaderHeader {...inHeader} onOptions={openOptions} />
+      <View style={[styles.text, { borderColor: colors.border }]}>
+        <View style={styles.fill} onLayout={measure}>
+          {view === 'page' ? (
+            <Pager
+              ref={pager}
+              page={reader.page}
+              arrangement={reader.arrangement}
+              aids={aids}
+              onTurn={turn}
+              onTap={() => setShowsToolbar(!showsToolbar)}
+            />
+          ) : (
+            <AyahList
+              key={view}
+              ayah={ayah}
+              isTranslated={view === 'translation'}
+              aids={aids}
+              onScrollTo={reader.moveTo}
+            />
+          )}
+        </View>
+      </View>
+      <Foot purpose={link.purpose} onSheet={onSheet} jumpTo={reader.jumpTo} hideAgain={() => hide.hide(true)} />
+      {hide.hiding && (
+        <HideBar
+          hide={hide}
+          hiding={hide.hiding}
+          inView={view === 'page' ? onSheet : { first: ayah, last: onSheet.last }}
+          turnOnward={actions.next}
+          onReveal={reader.moveTo}
+        />
+      )}
+      {(showsToolbar || view !== 'page') && (
+        <ReaderToolbar
+          isFirst={onSheet.first === FIRST_AYAH}
+          isLast={onSheet.last === AYAH_COUNT}
+          isBookmarked={isBookmarked}
+          isTranslated={view === 'translation'}
+          onAction={act}
+        />
+      )}
+      {sheet && (
+        <ReaderSheets
+          sheet={sheet}
+          reader={reader}
+          hide={hide}
+          onZoom={(factor) => pager.current?.zoomBy(factor)}
+          onOpen={setSheet}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 }, text: { flex: 1, borderTopWidth: 1, borderBottomWidth: 1 } });

@@ -1,0 +1,53 @@
+import { useCallback, useEffect, useState } from 'react';
+import { isHidden, revealAyah, revealWord, type Hiding } from '@/domain/hifz/hiding';
+import type { WordRef } from '@/domain/mushaf/layout';
+import { recitingAyahAtom } from '@/services/player/state';
+import { store } from '@/services/store';
+
+export type HideAndReveal = Readonly<{
+  /** Undefined while every word shows. */
+  hiding?: Hiding;
+  lastRevealed?: WordRef;
+  /** Hides all words anew, or all but each ayah's first. */
+  hide: (keepsFirstWords: boolean) => void;
+  showAll: () => void;
+  reveal: (word: WordRef, extent: 'word' | 'ayah') => void;
+  /** Reveals a hidden word, or a whole ayah from its marker, and says whether it did. */
+  tap: (word: WordRef & { isMarker?: boolean }) => boolean;
+}>;
+
+export function useHideAndReveal(startsHidden: boolean): HideAndReveal {
+  const [hiding, setHiding] = useState<Hiding | undefined>(
+    startsHidden ? { keepsFirstWords: true, revealed: new Set() } : undefined,
+  );
+  const [lastRevealed, setLastRevealed] = useState<WordRef>();
+
+  useEffect(
+    () =>
+      store.sub(recitingAyahAtom, () => {
+        const ayah = store.get(recitingAyahAtom);
+        if (ayah) setHiding((before) => before && revealAyah(before, ayah));
+      }),
+    [],
+  );
+
+  const reveal = useCallback<HideAndReveal['reveal']>((word, extent) => {
+    setHiding((before) => before && (extent === 'word' ? revealWord(before, word) : revealAyah(before, word.ayah)));
+    setLastRevealed(extent === 'word' ? word : undefined);
+  }, []);
+
+  const tap = useCallback<HideAndReveal['tap']>(
+    (word) => {
+      if (!hiding || !isHidden(hiding, word)) return false;
+      reveal(word, word.isMarker ? 'ayah' : 'word');
+      return true;
+    },
+    [hiding, reveal],
+  );
+
+  function hide(keepsFirstWords: boolean): void {
+    setHiding({ keepsFirstWords, revealed: new Set() });
+    setLastRevealed(undefined);
+  }
+  return { hiding, lastRevealed, hide, showAll: () => setHiding(undefined), reveal, tap };
+}

@@ -14,7 +14,13 @@ export function outlinesOf(file: Uint8Array): Outlines {
       else if (command.type === 'L') path.lineTo(command.x, command.y);
       else if (command.type === 'Q') path.quadraticCurveTo(command.x1, command.y1, command.x, command.y);
     }
-    const outline = { path, left: glyph.xMin ?? 0, right: glyph.xMax ?? 0, top: glyph.yMax ?? 0, bottom: glyph.yMin ?? 0 };
+    const outline = {
+      path,
+      left: glyph.xMin ?? 0,
+      right: glyph.xMax ?? 0,
+      top: glyph.yMax ?? 0,
+      bottom: glyph.yMin ?? 0,
+    };
     known.set(id, outline);
     return outline;
   }

@@ -57,7 +57,12 @@ function paintRun(context: CanvasRenderingContext2D, outlines: Outlines, run: Gl
 }
 
 /** Paints on a browser's canvas, at `scale` pixels to the dp. */
-export function paintCanvas(context: CanvasRenderingContext2D, outlines: Outlines, drawing: Drawing, scale: number): void {
+export function paintCanvas(
+  context: CanvasRenderingContext2D,
+  outlines: Outlines,
+  drawing: Drawing,
+  scale: number,
+): void {
   context.clearRect(0, 0, context.canvas.width, context.canvas.height);
   context.scale(scale, scale);
   for (const { path, color, strokeWidth } of drawing.shapes) {

@@ -20,7 +20,14 @@ export function paintSkia(canvas: SkCanvas, typeface: SkTypeface, { shapes, runs
     paint.setColor(Skia.Color(color));
     canvas.save();
     if (clip) canvas.clipRect(Skia.XYWHRect(clip[0], 0, clip[1] - clip[0], height), ClipOp.Intersect, false);
-    canvas.drawGlyphs(glyphs, xs.map((x, index) => ({ x, y: ys[index]! })), 0, 0, font, paint);
+    canvas.drawGlyphs(
+      glyphs,
+      xs.map((x, index) => ({ x, y: ys[index]! })),
+      0,
+      0,
+      font,
+      paint,
+    );
     canvas.restore();
   }
 }

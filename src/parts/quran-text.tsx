@@ -41,7 +41,11 @@ export function QuranText(props: Props): ReactNode {
     return flowLayout(typeface.table, shown, { width, em: size, align });
   }, [typeface, data, ayah, fromWord, toWord, width, size, align]);
 
-  const text = data && wordsOf(data.text).slice(fromWord - 1, toWord).join(' ');
+  const text =
+    data &&
+    wordsOf(data.text)
+      .slice(fromWord - 1, toWord)
+      .join(' ');
   return (
     <View
       {...(text && { accessible: true, role: 'img', 'aria-label': text })}

@@ -15,7 +15,10 @@ export function SurahHeading({ surah, size }: Readonly<{ surah: Surah; size: num
   const typeface = useTypeface();
   const [width, onLayout] = useWidth();
   const [titleEm, basmalaEm] = [Math.min(width / 16, 30), Math.min(size, width / BASMALA_ROOM)];
-  const [titleHeight, basmalaHeight] = [Math.ceil(titleEm * 2.6), surah.opensWithBasmala ? Math.ceil(basmalaEm * 2.2) : 0];
+  const [titleHeight, basmalaHeight] = [
+    Math.ceil(titleEm * 2.6),
+    surah.opensWithBasmala ? Math.ceil(basmalaEm * 2.2) : 0,
+  ];
 
   const layout = useMemo(() => {
     if (!typeface) return undefined;

@@ -2,7 +2,12 @@ import { assets } from '@content/translations/assets';
 import { boolean, nullable, picklist } from 'valibot';
 import { bundledFile } from '@/device/bundled-file';
 import { deviceLocale } from '@/device/device-locale';
-import { defaultTranslation, TRANSLATION_IDS, type TranslationId, type TranslationTexts } from '@/domain/quran/translations';
+import {
+  defaultTranslation,
+  TRANSLATION_IDS,
+  type TranslationId,
+  type TranslationTexts,
+} from '@/domain/quran/translations';
 import { storedValue } from './db/stored-value';
 import { lazyCache } from './lazy-cache';
 
@@ -15,7 +20,11 @@ export const activeTranslationAtom = storedValue<TranslationId | null>({
   initial: defaultTranslation(deviceLocale.languages()),
 });
 
-export const secondTranslationAtom = storedValue<TranslationId | null>({ key: 'second-translation', schema, initial: null });
+export const secondTranslationAtom = storedValue<TranslationId | null>({
+  key: 'second-translation',
+  schema,
+  initial: null,
+});
 
 export const showTransliterationAtom = storedValue({ key: 'transliteration', schema: boolean(), initial: false });
 

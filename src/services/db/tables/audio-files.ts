@@ -1,3 +1,12 @@
 import { defineTable } from '../table';
 
-export const audioFilesTable = defineTable('audio_files', { reciterId: 'string', surahId: 'number' });
+/** Downloads that are queued or have failed. What is downloaded is read from the disk itself. */
+export const audioFilesTable = defineTable('audio_files', {
+  reciterId: 'string',
+  surahId: 'number',
+  sizeBytes: 'number',
+  /** Null while queued. */
+  error: 'string?',
+  mayUseMobileData: 'boolean',
+  position: 'number',
+});

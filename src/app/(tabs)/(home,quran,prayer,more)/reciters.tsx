@@ -1,0 +1,1 @@
+export { RecitersScreen as default } from '@/features/downloads/reciters-screen';

@@ -1,0 +1,2 @@
+/** Whether `Animated` can run off the JavaScript thread. */
+export const CAN_ANIMATE_NATIVELY: boolean = true;

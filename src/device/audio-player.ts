@@ -1,0 +1,90 @@
+import { createAudioPlayer, setAudioModeAsync, type AudioPlayer, type AudioStatus } from 'expo-audio';
+import { DeviceEventEmitter } from 'react-native';
+
+export type PlayerStatus = Readonly<{ positionMs: number; isPlaying: boolean; hasEnded: boolean; hasFailed: boolean }>;
+export type NowPlaying = Readonly<{ title: string; artist: string }>;
+
+/** Status events keep coming on a locked phone, where timers stop. So they alone drive repeats and the sleep timer. */
+const STATUS_INTERVAL_MS = 50;
+/** Events sent before a seek can arrive after it. */
+const STALE_FOR_MS = 500;
+
+let player: AudioPlayer | undefined;
+let listener: (status: PlayerStatus) => void = () => {};
+let onLoad: ((status: AudioStatus) => void) | undefined;
+let soughtAt = 0;
+let isWanted = false;
+
+function report(status: AudioStatus): void {
+  if (onLoad) return onLoad(status);
+  const seconds = player && Date.now() - soughtAt < STALE_FOR_MS ? player.currentTime : status.currentTime;
+  listener({
+    positionMs: seconds * 1000,
+    // iOS does not count buffering as playing.
+    isPlaying: status.playing || (isWanted && status.timeControlStatus === 'waitingToPlayAtSpecifiedRate'),
+    hasEnded: status.didJustFinish,
+    hasFailed: !!status.error,
+  });
+}
+
+async function create(nowPlaying: NowPlaying): Promise<void> {
+  await setAudioModeAsync({ playsInSilentMode: true, shouldPlayInBackground: true, interruptionMode: 'doNotMix' });
+  if (player) return;
+  // iOS would otherwise end the audio session between two surahs, and could not start it again in the background.
+  player = createAudioPlayer(null, { updateInterval: STATUS_INTERVAL_MS, keepAudioSessionActive: true });
+  player.shouldCorrectPitch = true;
+  player.addListener('playbackStatusUpdate', report);
+  // Without the lock screen's service, Android stops the sound after a few minutes.
+  player.setActiveForLockScreen(true, nowPlaying);
+}
+
+/** The app's one source of sound. The system pauses it for a call and resumes it afterwards. */
+export const audioPlayer = {
+  /** How long before a boundary a cut must be ordered, so that nothing beyond it is heard. */
+  leadMs: 90,
+  listen: (onStatus: (status: PlayerStatus) => void): void => {
+    listener = onStatus;
+    DeviceEventEmitter.addListener('headphonesUnplugged', audioPlayer.pause);
+  },
+  /** Resolves, paused, once the file can be sought in. */
+  load: async (uri: string, nowPlaying: NowPlaying): Promise<void> => {
+    if (!player) await create(nowPlaying);
+    const loading = player!;
+    await new Promise<void>((loaded, failed) => {
+      onLoad = ({ error }) => {
+        // The event may be the last of the file before, so the player itself is asked.
+        if (!error && !(loading.isLoaded && loading.duration > 0)) return;
+        onLoad = undefined;
+        if (error) failed(new Error(error));
+        else loaded();
+      };
+      loading.pause();
+      loading.replace({ uri });
+      loading.updateLockScreenMetadata(nowPlaying);
+    });
+  },
+  seek: async (ms: number): Promise<void> => {
+    // On iOS a seek lands anywhere nearby unless its tolerance is zero.
+    await player?.seekTo(ms / 1000, 0, 0);
+    soughtAt = Date.now();
+  },
+  play: (): void => {
+    isWanted = true;
+    player?.play();
+  },
+  pause: (): void => {
+    isWanted = false;
+    player?.pause();
+  },
+  setRate: (rate: number): void => player?.setPlaybackRate(rate, 'high'),
+  setMuted: (isMuted: boolean): void => {
+    if (player) player.muted = isMuted;
+  },
+  close: (): void => {
+    audioPlayer.pause();
+    player?.clearLockScreenControls();
+    player?.remove();
+    player?.release();
+    [player, onLoad] = [undefined, undefined];
+  },
+};

@@ -1,0 +1,1 @@
+export const KhatmBar = (_: any) => null;

@@ -1,0 +1,1 @@
+export const useTajweedColors = (_: number): undefined => undefined;

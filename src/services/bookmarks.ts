@@ -1,0 +1,57 @@
+import { t } from '@lingui/core/macro';
+import { atom } from 'jotai';
+import { bookmarkId, type Bookmark, type BookmarkPlace } from '@/domain/bookmark';
+import type { AyahId } from '@/domain/quran/ayah';
+import { storedTable } from './db/stored-table';
+import type { RowOf } from './db/table';
+import { bookmarksTable } from './db/tables/bookmarks';
+import { showNotice } from './notices';
+
+type Row = RowOf<typeof bookmarksTable>;
+
+const table = storedTable(bookmarksTable);
+
+export function toBookmarkRow(bookmark: Bookmark): Row {
+  const { kind, ayah, endAyah, note, tags, createdAt } = bookmark;
+  return {
+    id: bookmarkId(bookmark),
+    kind,
+    ayahId: ayah,
+    endAyahId: endAyah ?? null,
+    note,
+    tags: JSON.stringify(tags),
+    createdAt,
+  };
+}
+
+function fromRow({ kind, ayahId, endAyahId, note, tags, createdAt }: Row): Bookmark {
+  const place = { kind: kind as Bookmark['kind'], ayah: ayahId as AyahId, endAyah: (endAyahId ?? undefined) as AyahId };
+  return { ...place, note, tags: JSON.parse(tags), createdAt };
+}
+
+/** The newest first. */
+export const bookmarksAtom = atom((get) =>
+  get(table.rowsAtom)
+    ?.map(fromRow)
+    .sort((one, other) => other.createdAt - one.createdAt),
+);
+
+export const bookmarkIdsAtom = atom((get): ReadonlySet<string> => new Set(get(table.rowsAtom)?.map(({ id }) => id)));
+
+export const loadBookmarks = async (): Promise<Bookmark[]> => (await table.all()).map(fromRow);
+
+export const saveBookmark = (bookmark: Bookmark): Promise<boolean> => table.put([toBookmarkRow(bookmark)]);
+
+export async function removeBookmark(bookmark: Bookmark): Promise<boolean> {
+  if (!(await table.remove([bookmarkId(bookmark)]))) return false;
+  showNotice({ message: t`Bookmark removed`, action: { label: t`Undo`, run: () => void saveBookmark(bookmark) } });
+  return true;
+}
+
+export async function toggleBookmark(place: BookmarkPlace): Promise<void> {
+  const id = bookmarkId(place);
+  const existing = (await table.all()).find((row) => row.id === id);
+  if (existing) await removeBookmark(fromRow(existing));
+  else if (await saveBookmark({ ...place, note: '', tags: [], createdAt: Date.now() }))
+    showNotice({ message: t`Bookmark added` });
+}

@@ -1,0 +1,39 @@
+import { atom } from 'jotai';
+import type { DrillPlace } from '@/domain/audio/drill';
+import { arrivingAt, type Step } from '@/domain/audio/sequence';
+import type { AyahTiming } from '@/domain/audio/timings';
+import type { UnplayableReason } from '../audio/playable-surah';
+import { store } from '../store';
+import { listeningPlaceAtom, playingClipAtom, recitingAyahAtom } from './state';
+
+/** A short recording that comes with the app, such as a Rabbana. */
+export type Clip = Readonly<{ id: string; title: string; subtitle: string; uri: () => Promise<string> }>;
+
+export type Recitation = Readonly<{ step: Step; drill?: DrillPlace }>;
+export type Track = Recitation | Readonly<{ clips: readonly Clip[]; index: number }>;
+
+const begunAtom = atom<Track | undefined>(undefined);
+
+/** What the player is on. After a restart, that is where it stood before. */
+export const trackAtom = atom((get): Track | undefined => {
+  const place = get(listeningPlaceAtom);
+  return get(begunAtom) ?? (place ? { step: arrivingAt(place.ayah) } : undefined);
+});
+
+export function showTrack(track: Track | undefined): void {
+  const step = track && 'step' in track ? track.step : undefined;
+  store.set(begunAtom, track);
+  store.set(recitingAyahAtom, step?.part === 'basmala' ? undefined : step?.ayah);
+  store.set(playingClipAtom, track && 'clips' in track ? track.clips[track.index]!.id : undefined);
+  if (step) store.set(listeningPlaceAtom, { ayah: step.ayah });
+}
+
+export const problemAtom = atom<UnplayableReason | undefined>(undefined);
+
+/** Those of the surah that is loaded. */
+export const timingsAtom = atom<readonly AyahTiming[] | undefined>(undefined);
+
+export const positionSecondsAtom = atom(0);
+
+/** When playing stops by itself: at a time, or with the surah. */
+export const sleepAtom = atom<Readonly<{ minutes: number; at: number }> | 'surah' | undefined>(undefined);

@@ -11,7 +11,6 @@ const ES_MODULES = [
   '@legendapp',
   '@shopify',
   '@noble',
-  '@formatjs',
   '@messageformat',
   'adhan',
   'nanoid',

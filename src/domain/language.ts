@@ -12,3 +12,8 @@ export function interfaceLanguageFor(deviceLanguages: readonly string[]): Interf
   const spoken: readonly string[] = INTERFACE_LANGUAGES;
   return (deviceLanguages.find((language) => spoken.includes(language)) ?? 'en') as InterfaceLanguage;
 }
+
+/** A language that runs the way this text does, going by its first letter. For what users write. */
+export function languageByScript(text: string): 'ar' | 'en' {
+  return /^\P{L}*[\u0590-\u08ff\ufb1d-\ufefc]/u.test(text) ? 'ar' : 'en';
+}

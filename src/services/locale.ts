@@ -14,6 +14,8 @@ import { store } from './store';
 
 export type Locale = Readonly<{
   language: InterfaceLanguage;
+  /** The language with the region whose conventions it follows, such as `en-GB`. */
+  tag: string;
   direction: Direction;
   /** Text such as `2:255`, or a number that is never grouped, in the language's digits. */
   formatDigits: (value: string | number) => string;
@@ -58,6 +60,7 @@ function localeFor(language: InterfaceLanguage): Locale {
 
   return {
     language,
+    tag,
     direction: directionOf(language),
     formatDigits,
     formatNumber: (value, options = {}) => formatDigits(numbers(options).format(value)),

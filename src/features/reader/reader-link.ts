@@ -4,9 +4,14 @@ import { goToAyah, goToPage, type GoTo } from '@/domain/quran/go-to';
 import { ayahLink, PURPOSES, readingLink, type Purpose } from '@/domain/quran/links';
 import { pageOf, pageRange } from '@/domain/quran/pages';
 
-export type ReaderParams = Readonly<Partial<Record<'page' | 'surah' | 'ayah' | 'for' | 'plan', string>>>;
+export type ReaderParams = Readonly<Partial<Record<'page' | 'surah' | 'ayah' | 'for' | 'plan' | 'whole', string>>>;
 
-export type ReaderLink = Readonly<{ ayah: AyahId; isLookUp: boolean; purpose: Purpose }>;
+export type ReaderLink = Readonly<{
+  ayah: AyahId;
+  isLookUp: boolean;
+  /** The ayah to mark on arrival. */ sought?: AyahId;
+  purpose: Purpose;
+}>;
 
 const numberIn = (param = ''): number => parseWholeNumber(String(param)) ?? 0;
 
@@ -14,7 +19,8 @@ const numberIn = (param = ''): number => parseWholeNumber(String(param)) ?? 0;
 export function parseReaderLink(params: ReaderParams): ReaderLink | GoTo {
   const purpose = { for: PURPOSES.find((name) => name === params.for), plan: params.plan };
   const goTo = params.page ? goToPage(numberIn(params.page)) : goToAyah(numberIn(params.surah), numberIn(params.ayah));
-  if (goTo.kind === 'ayah') return { ayah: goTo.ayah, isLookUp: true, purpose };
+  if (goTo.kind === 'ayah')
+    return { ayah: goTo.ayah, isLookUp: true, sought: params.whole ? undefined : goTo.ayah, purpose };
   if (goTo.kind !== 'page') return goTo;
   const named = parseAyahKey(String(params.ayah));
   return { ayah: named && pageOf(named) === goTo.page ? named : pageRange(goTo.page).first, isLookUp: false, purpose };

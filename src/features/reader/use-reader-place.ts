@@ -23,7 +23,7 @@ export type ReaderPlace = Readonly<{
 
 /** Where the reader stands. Each move is stored before it is shown, so no kill can come between the two. */
 export function useReaderPlace(link: ReaderLink): ReaderPlace {
-  const [place, setPlace] = useState({ ayah: link.ayah, sought: link.isLookUp ? link.ayah : undefined });
+  const [place, setPlace] = useState({ ayah: link.ayah, sought: link.sought });
   const now = useRef({ link, ayah: link.ayah, isLookingUp: link.isLookUp, linked: undefined as AyahId | undefined });
 
   const show = useCallback((ayah: AyahId, sought?: AyahId) => {
@@ -64,7 +64,7 @@ export function useReaderPlace(link: ReaderLink): ReaderPlace {
     now.current.link = link;
     if (link.ayah === now.current.linked) return;
     Object.assign(now.current, { linked: link.ayah, isLookingUp: link.isLookUp });
-    show(link.ayah, link.isLookUp ? link.ayah : undefined);
+    show(link.ayah, link.sought);
   }, [link, show]);
 
   const [navigation, isFocused] = [useNavigation<{ setParams: (params: object) => void }>(), useIsFocused()];

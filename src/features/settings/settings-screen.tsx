@@ -11,6 +11,7 @@ import { LinkRow } from '@/parts/link-row';
 import { ThemeChoice } from '@/parts/theme-choice';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
+import { LanguageRow } from './language-row';
 import { OfflineStatus } from './offline-status';
 
 export function SettingsScreen(): ReactNode {
@@ -19,6 +20,9 @@ export function SettingsScreen(): ReactNode {
     <Screen title={t`Settings`}>
       <Section title={t`Theme`} padded>
         <ThemeChoice />
+      </Section>
+      <Section>
+        <LanguageRow />
       </Section>
       <Section title={t`Reading`}>
         <LinkRow title={t`Translation`} icon={BookText} href="/settings/translation" />

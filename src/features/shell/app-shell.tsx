@@ -2,14 +2,14 @@ import { I18nProvider } from '@lingui/react';
 import { LocaleProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useAtomValue } from 'jotai';
-import { useEffect, useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { useFontsReady } from '@/device/fonts';
 import { soleInstance } from '@/device/sole-instance';
 import { matchSystemChrome } from '@/device/system-chrome';
 import { themeChoiceAtom } from '@/services/appearance';
 import { languageAtom } from '@/services/locale';
-import { i18n } from '@/services/messages';
+import { i18n, loadMessages, spokenLanguageAtom } from '@/services/messages';
 import { Directed } from '@/ui/directed';
 import { ThemeContext, themeFor, type Theme } from '@/ui/theme';
 import { NoticeToast } from './notice-toast';
@@ -18,10 +18,22 @@ import { Runners, type RunnerLoader } from './runners';
 
 function useChosenTheme(): Theme {
   const choice = useAtomValue(themeChoiceAtom);
-  const language = useAtomValue(languageAtom);
+  const language = useAtomValue(spokenLanguageAtom);
   const systemTheme = useColorScheme() === 'dark' ? 'night' : 'light';
   const name = choice === 'system' ? systemTheme : choice;
   return useMemo(() => themeFor(name, language), [name, language]);
+}
+
+/** False only before the first screen. If the messages cannot be read, the interface is in English. */
+function useMessagesReady(): boolean {
+  const language = useAtomValue(languageAtom);
+  const [isReady, setReady] = useState(language === 'en');
+  useEffect(() => {
+    void loadMessages()
+      .catch(console.warn)
+      .then(() => setReady(true));
+  }, [language]);
+  return isReady;
 }
 
 type Props = Readonly<{ runners: readonly RunnerLoader[]; children: ReactNode }>;
@@ -34,7 +46,7 @@ export function AppShell({ runners, children }: Props): ReactNode {
     () => matchSystemChrome({ background: colors.background, isDark, language, direction }),
     [colors, isDark, language, direction],
   );
-  if (!useFontsReady()) return null;
+  if ([useFontsReady(), useMessagesReady()].includes(false)) return null;
 
   return (
     <I18nProvider i18n={i18n}>

@@ -1,6 +1,7 @@
 import { atom } from 'jotai';
 import { array, string } from 'valibot';
 import { haptics } from '@/device/haptics';
+import { newId } from '@/device/new-id';
 import { counterSchema, newCounter, tap, type Counter } from '@/domain/tasbeeh';
 import { storedValue } from './db/stored-value';
 import { store } from './store';
@@ -29,6 +30,14 @@ export function saveCounter(counter: Counter): void {
       ? counters.map((other) => (other.id === saved.id ? saved : other))
       : [...counters, saved],
   );
+}
+
+/** A count belongs to its phrase: another phrase starts a counter of its own, and the old one stays among the saved. */
+export function editActiveCounter(edited: Counter): void {
+  const { phrase, count } = store.get(activeCounterAtom);
+  const counter = edited.phrase !== phrase && count > 0 ? { ...edited, id: newId(), count: 0 } : edited;
+  saveCounter(counter);
+  store.set(activeCounterIdAtom, counter.id);
 }
 
 export function removeCounter(id: string): void {

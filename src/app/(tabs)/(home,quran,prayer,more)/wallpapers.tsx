@@ -1,0 +1,1 @@
+export { WallpapersScreen as default } from '@/features/wallpapers/wallpapers-screen';

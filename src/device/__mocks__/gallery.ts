@@ -1,0 +1,1 @@
+export const gallery = { save: jest.fn(async () => 'saved') };

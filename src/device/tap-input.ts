@@ -1,0 +1,17 @@
+import type { ViewProps } from 'react-native';
+
+/** For counting. A button's press is lost when the finger slides, or lands before the last one has lifted. */
+export const tapInput = {
+  /** Props for a view that reports each finger as it lands, and a screen reader's activation. */
+  props: (onTap: () => void): ViewProps => ({
+    onTouchStart: onTap,
+    // VoiceOver sends the first of these, and TalkBack the second.
+    onAccessibilityTap: onTap,
+    onAccessibilityAction: onTap,
+    accessibilityActions: [{ name: 'activate' }],
+  }),
+  /** Phones give no key events. Returns the function that stops listening. */
+  listenToSpaceBar: (_onTap: () => void): (() => void) => {
+    return () => {};
+  },
+};

@@ -1,0 +1,73 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { CollectionItem } from '@/domain/collections/item';
+import { NumberStar } from '@/parts/number-star';
+import { useLocale } from '@/services/locale';
+import { Card } from '@/ui/card';
+import { Text } from '@/ui/text';
+import { space, useTheme } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
+import { FavouriteButton } from './favourite-button';
+import { ItemActions } from './item-actions';
+import { ItemArabic } from './item-arabic';
+import { ItemRendering } from './item-rendering';
+import { ITEM_NOTES } from './item-titles';
+import { itemSources, itemTitle } from './item-wording';
+
+type Props = Readonly<{
+  item: CollectionItem;
+  /** A control straight under the Arabic, so that both are in view together. */
+  counter?: ReactNode;
+  /** A control that leads the row of actions. */
+  action?: ReactNode;
+  isCurrent?: boolean;
+  inWholeAyahs?: boolean;
+  onPressArabic?: () => void;
+}>;
+
+export function ItemCard({ item, counter, action, isCurrent, inWholeAyahs, onPressArabic }: Props): ReactNode {
+  const { t } = useLingui();
+  const { colors } = useTheme();
+  const times = useLocale().formatDigits(item.repeat);
+  const repeat = t`${plural(item.repeat, { one: 'Say once', other: `Say ${times} times` })}`;
+  const note = ITEM_NOTES[item.slug];
+  const arabic = <ItemArabic item={item} inWholeAyahs={inWholeAyahs} />;
+  return (
+    <Card testID={`item-${item.id}`} style={[styles.card, isCurrent && { borderColor: colors.accent }]}>
+      <View style={styles.header}>
+        <NumberStar number={item.order} />
+        <View style={styles.title}>
+          <Text role="heading" aria-level={2} variant="label">
+            {itemTitle(item)}
+          </Text>
+          <Text variant="caption" tone="muted">
+            {note ? `${repeat} · ${t(note)}` : repeat}
+          </Text>
+        </View>
+        <FavouriteButton itemId={item.id} />
+      </View>
+      {onPressArabic ? (
+        // A shortcut for the thumb. The keyboard and screen readers have the card's own button.
+        <Touchable role="none" accessible={false} tabIndex={-1} onPress={onPressArabic}>
+          {arabic}
+        </Touchable>
+      ) : (
+        arabic
+      )}
+      {counter}
+      <ItemRendering item={item} />
+      <Text variant="caption" tone="goldInk">
+        {itemSources(item)}
+      </Text>
+      <ItemActions item={item}>{action}</ItemActions>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginHorizontal: space.lg, marginBottom: space.md },
+  header: { flexDirection: 'row', alignItems: 'center', gap: space.md, marginEnd: -space.sm },
+  title: { flex: 1 },
+});

@@ -1,0 +1,29 @@
+import { useLingui } from '@lingui/react/macro';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useMemo, type ReactNode } from 'react';
+import { itemFinder } from '@/domain/collections/find-items';
+import type { CollectionItem } from '@/domain/collections/item';
+import { StateMessage } from '@/ui/state-message';
+import { OCCASION_LABELS } from './collection-labels';
+import { ItemList } from './item-list';
+import { itemTitle } from './item-wording';
+
+export function SearchResults({
+  items,
+  query,
+}: Readonly<{ items: readonly CollectionItem[]; query: string }>): ReactNode {
+  const { t } = useLingui();
+  const find = useMemo(
+    () => itemFinder(items, (item) => `${itemTitle(item)} ${item.occasion ? t(OCCASION_LABELS[item.occasion]) : ''}`),
+    [items, t],
+  );
+  const found = find(query);
+  if (found.length > 0) return <ItemList key={query} items={found} />;
+  return (
+    <StateMessage
+      icon={SearchX}
+      title={t`Nothing found`}
+      message={t`Try an occasion, such as travel, or a word in Arabic or English.`}
+    />
+  );
+}

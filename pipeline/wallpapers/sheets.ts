@@ -21,8 +21,9 @@ export function alphabet(palette: Palette): string {
     const x = MIDDLE + (1.5 - (index % columns)) * (BODY.width / columns);
     const y = BODY.top + Math.floor(index / columns) * ((BODY.bottom - BODY.top) / rows);
     return [
-      arabicLine(naskhShaper, letter, { x, y: y + 88, size: 100, fill: palette.ink }),
-      latinLine(names[index]!, { x, y: y + 178, size: 40, fill: palette.gold }),
+      arabicLine(naskhShaper, letter, { x, y: y + 96, size: 92, fill: palette.ink }),
+      latinLine(names[index]!, { x, y: y + 180, size: 40, fill: palette.gold }),
+      `<rect x="${x - 112}" y="${y}" width="224" height="196" rx="16" fill="none" stroke="${palette.pattern}" stroke-width="2"/>`,
     ];
   });
   return sheet('The Arabic alphabet', palette, cells);

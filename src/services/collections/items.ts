@@ -8,4 +8,4 @@ const files = lazyCache((name: 'items') => bundledFile.json<readonly CollectionI
 /** The items of every collection, in order. */
 export const loadItems = (): Promise<readonly CollectionItem[]> => files.load('items');
 
-export const useItems = (): readonly CollectionItem[] | undefined => useCached(files, 'items');
+export const useItems = (isWanted = true): readonly CollectionItem[] | undefined => useCached(files, isWanted ? 'items' : undefined);

@@ -48,7 +48,10 @@ test.describe('by touch', () => {
     await page.getByTestId('tasbeeh-tap').tap();
     const session = await context.newCDPSession(page);
     const touch = (type, ...touchPoints) => session.send('Input.dispatchTouchEvent', { type, touchPoints });
-    const [thumb, finger] = [{ id: 1, x: 100, y: 400 }, { id: 2, x: 280, y: 400 }];
+    const [thumb, finger] = [
+      { id: 1, x: 100, y: 400 },
+      { id: 2, x: 280, y: 400 },
+    ];
     await touch('touchStart', thumb);
     await touch('touchStart', thumb, finger);
     await touch('touchMove', thumb, { ...finger, y: 470 });

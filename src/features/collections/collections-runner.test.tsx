@@ -5,7 +5,9 @@ import { CollectionsRunner } from './collections-runner';
 
 test('a collection that came short is logged at start-up', async () => {
   const { json } = bundledFile;
-  jest.spyOn(bundledFile, 'json').mockImplementation(async (asset) => (await json(asset)).filter(({ id }) => id !== 'kalma:tayyib'));
+  jest
+    .spyOn(bundledFile, 'json')
+    .mockImplementation(async (asset) => (await json(asset)).filter(({ id }) => id !== 'kalma:tayyib'));
   const log = jest.spyOn(console, 'error').mockImplementation(() => {});
   render(<CollectionsRunner />);
   await settle();

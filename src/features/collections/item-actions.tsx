@@ -24,26 +24,28 @@ export function ItemActions({ item, children }: Readonly<{ item: CollectionItem;
   return (
     <View style={styles.row}>
       <View style={styles.leading}>{children}</View>
-      {first && (
-        <>
-          <IconButton
-            {...quiet}
-            icon={BookOpen}
-            label={t`Open in the reader`}
-            onPress={() => router.push(ayahLink(first))}
-          />
-          <IconButton
-            {...quiet}
-            icon={Languages}
-            label={t`Translation of the ayah`}
-            onPress={() => setIsTranslating(true)}
-          />
-        </>
-      )}
-      <IconButton {...quiet} icon={Copy} label={t`Copy text`} onPress={() => void copyText(textToShare(item))} />
-      {canShare && (
-        <IconButton {...quiet} icon={Share2} label={t`Share`} onPress={() => void shareText(textToShare(item))} />
-      )}
+      <View style={styles.buttons}>
+        {first && (
+          <>
+            <IconButton
+              {...quiet}
+              icon={BookOpen}
+              label={t`Open in the reader`}
+              onPress={() => router.push(ayahLink(first))}
+            />
+            <IconButton
+              {...quiet}
+              icon={Languages}
+              label={t`Translation of the ayah`}
+              onPress={() => setIsTranslating(true)}
+            />
+          </>
+        )}
+        <IconButton {...quiet} icon={Copy} label={t`Copy text`} onPress={() => void copyText(textToShare(item))} />
+        {canShare && (
+          <IconButton {...quiet} icon={Share2} label={t`Share`} onPress={() => void shareText(textToShare(item))} />
+        )}
+      </View>
       {isTranslating && <AyahTranslationSheet ayahs={ayahs} onClose={() => setIsTranslating(false)} />}
     </View>
   );
@@ -54,8 +56,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     marginEnd: -space.sm,
     marginVertical: -space.xs,
   },
-  leading: { flexGrow: 1, flexDirection: 'row' },
+  leading: { flexGrow: 1, flexBasis: 150, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  buttons: { flexDirection: 'row' },
 });

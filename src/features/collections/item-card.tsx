@@ -38,7 +38,7 @@ export function ItemCard({ item, counter, action, isCurrent, inWholeAyahs, onPre
     <Card testID={`item-${item.id}`} style={[styles.card, isCurrent && { borderColor: colors.accent }]}>
       <View style={styles.header}>
         <NumberStar number={item.order} />
-        <View style={styles.title}>
+        <View style={styles.fill}>
           <Text role="heading" aria-level={2} variant="label">
             {itemTitle(item)}
           </Text>
@@ -58,10 +58,12 @@ export function ItemCard({ item, counter, action, isCurrent, inWholeAyahs, onPre
       )}
       {counter}
       <ItemRendering item={item} />
-      <Text variant="caption" tone="goldInk">
-        {itemSources(item)}
-      </Text>
-      <ItemActions item={item}>{action}</ItemActions>
+      <ItemActions item={item}>
+        {action}
+        <Text variant="caption" tone="goldInk" style={styles.fill}>
+          {itemSources(item)}
+        </Text>
+      </ItemActions>
     </Card>
   );
 }
@@ -69,5 +71,5 @@ export function ItemCard({ item, counter, action, isCurrent, inWholeAyahs, onPre
 const styles = StyleSheet.create({
   card: { marginHorizontal: space.lg, marginBottom: space.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: space.md, marginEnd: -space.sm },
-  title: { flex: 1 },
+  fill: { flex: 1 },
 });

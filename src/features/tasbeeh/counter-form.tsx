@@ -13,7 +13,7 @@ type Props = Readonly<{ title: string; counter: Counter; onSave: (counter: Count
 
 export function CounterForm({ title, counter, onSave, onClose }: Props): ReactNode {
   const { t } = useLingui();
-  const { formatDigits, direction } = useLocale();
+  const { formatDigits } = useLocale();
   const wordingOf = usePhrases();
   const savedTarget = formatDigits(counter.target ?? '');
   const [phrase, setPhrase] = useState(counter.phrase);
@@ -25,10 +25,10 @@ export function CounterForm({ title, counter, onSave, onClose }: Props): ReactNo
   const target = phrase === 'sequence' ? counter.target : parseTarget(typedTarget);
   const lacksPhrase = phrase === 'own' && ownPhrase.trim() === '';
   const [least, most] = [formatDigits(1), formatDigits(MAX_TARGET)];
-  const options = [...PHRASES, 'sequence' as const, 'own' as const].map((value) => {
-    const { name, arabic = name } = wordingOf({ phrase: value, ownPhrase: '' });
-    return { value, label: direction === 'rtl' ? arabic : name };
-  });
+  const options = [...PHRASES, 'sequence' as const, 'own' as const].map((value) => ({
+    value,
+    label: wordingOf({ phrase: value, ownPhrase: '' }).name,
+  }));
 
   function save(): void {
     setHasTried(true);

@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { useIsFocused } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import { useEffect, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { tapInput } from '@/device/tap-input';
 import { stageOf } from '@/domain/tasbeeh';
 import { useLocale } from '@/services/locale';
@@ -10,12 +10,13 @@ import { activeCounterAtom, countTap } from '@/services/tasbeeh';
 import { Text } from '@/ui/text';
 import { radius, space, useTheme } from '@/ui/theme';
 import { BeadRing } from './bead-ring';
+import { PhraseText } from './phrase-text';
 import { usePhrases } from './use-phrases';
 
 const { style: inputStyle, ...input } = tapInput.props(countTap);
 
-/** Longer phrases are set smaller, to leave room for the count. */
-const SHORT_PHRASE = 40;
+/** In a lower window, such as a phone on its side, the phrase goes beside the count. */
+const LEAST_UPRIGHT_HEIGHT = 520;
 
 /** The one part of the screen that is drawn again at a tap. */
 export function TapArea(): ReactNode {
@@ -24,7 +25,8 @@ export function TapArea(): ReactNode {
   const { colors } = useTheme();
   const counter = useAtomValue(activeCounterAtom);
   const stage = stageOf(counter);
-  const { name, arabic, translation } = usePhrases()({ ...counter, phrase: stage.phrase });
+  const { width, height } = useWindowDimensions();
+  const wording = usePhrases()({ ...counter, phrase: stage.phrase });
   const isFocused = useIsFocused();
   useEffect(() => (isFocused ? tapInput.listenToSpaceBar(countTap) : undefined), [isFocused]);
 
@@ -34,8 +36,7 @@ export function TapArea(): ReactNode {
     if (counter.phrase === 'sequence') return t`${done} of ${target}`;
     return stage.count < stage.target ? t`Target ${target}` : t`Target ${target} reached`;
   }
-  const isShort = name.length <= SHORT_PHRASE;
-  const centred = { align: 'center', maxFontSizeMultiplier: 1.3 } as const;
+  const onItsSide = height < LEAST_UPRIGHT_HEIGHT && width > height;
   return (
     <View
       {...input}
@@ -43,43 +44,28 @@ export function TapArea(): ReactNode {
       role="button"
       accessible
       tabIndex={0}
-      aria-label={`${t`Count`}: ${count}. ${status()}. ${name}`}
-      style={[styles.area, inputStyle, { backgroundColor: colors.feature }]}
+      aria-label={`${t`Count`}: ${count}. ${status()}. ${wording.name}`}
+      style={[styles.area, onItsSide && styles.row, inputStyle, { backgroundColor: colors.feature }]}
     >
-      <View style={styles.phrase}>
-        {!!arabic && (
-          <Text {...centred} script="arabic" tone="onFeature" size={isShort ? 34 : 21}>
-            {arabic}
-          </Text>
-        )}
-        <Text
-          {...centred}
-          variant={!isShort ? 'caption' : arabic ? 'label' : 'title'}
-          language="en"
-          tone="onFeatureGold"
-        >
-          {name}
-        </Text>
-        {isShort && !!translation && (
-          <Text {...centred} variant="caption" language="en" tone="onFeature">
-            {translation}
-          </Text>
-        )}
+      <View style={[styles.phrase, onItsSide && styles.half]}>
+        <PhraseText {...wording} />
       </View>
-      <View style={styles.dial}>
-        <BeadRing count={stage.count} target={stage.target} />
-        <Text
-          testID="tasbeeh-count"
-          variant="display"
-          size={counter.count < 10_000 ? 64 : 40}
-          tone="onFeature"
-          allowFontScaling={false}
-          style={styles.count}
-        >
-          {count}
-        </Text>
-        <Text {...centred} variant="caption" tone="onFeatureGold">
-          {counter.count === 0 ? t`Tap anywhere to count` : status()}
+      <View style={[styles.counting, onItsSide && styles.half]}>
+        <View style={styles.dial}>
+          <BeadRing count={stage.count} target={stage.target} />
+          <Text
+            testID="tasbeeh-count"
+            variant="display"
+            size={(counter.count < 10_000 ? 64 : 40) * (onItsSide ? 0.6 : 1)}
+            tone="onFeature"
+            allowFontScaling={false}
+            style={styles.count}
+          >
+            {count}
+          </Text>
+        </View>
+        <Text variant="label" tone="onFeatureGold" align="center" maxFontSizeMultiplier={1.3}>
+          {counter.count === 0 ? `${status()} · ${t`Tap to count`}` : status()}
         </Text>
       </View>
     </View>
@@ -88,7 +74,10 @@ export function TapArea(): ReactNode {
 
 const styles = StyleSheet.create({
   area: { flex: 1, padding: space.lg, gap: space.md, borderRadius: radius.lg, overflow: 'hidden', userSelect: 'none' },
+  row: { flexDirection: 'row', paddingVertical: space.sm },
+  half: { flex: 1, justifyContent: 'center' },
   phrase: { flexShrink: 1, overflow: 'hidden', pointerEvents: 'none' },
-  dial: { flexGrow: 1, minHeight: 110, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  counting: { flexGrow: 1, gap: space.xs, pointerEvents: 'none' },
+  dial: { flexGrow: 1, minHeight: 90, alignItems: 'center', justifyContent: 'center' },
   count: { fontVariant: ['tabular-nums'] },
 });

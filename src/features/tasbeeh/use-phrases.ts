@@ -2,19 +2,26 @@ import { useLingui } from '@lingui/react/macro';
 import { arabicText } from '@/domain/collections/item';
 import type { Counter } from '@/domain/tasbeeh';
 import { useItems } from '@/services/collections/items';
+import { useLocale } from '@/services/locale';
 
 export type Wording = Readonly<{ name: string; arabic?: string; translation?: string }>;
+
+const ARABIC_SCRIPT = /[\u0621-\u064a]/;
 
 /** Gives the words of a counter's phrase. */
 export function usePhrases(): (counter: Pick<Counter, 'phrase' | 'ownPhrase'>) => Wording {
   const { t } = useLingui();
+  const { direction } = useLocale();
   const items = useItems();
   return ({ phrase, ownPhrase }) => {
+    if (phrase === 'own' && ARABIC_SCRIPT.test(ownPhrase)) return { name: ownPhrase, arabic: ownPhrase };
     if (phrase === 'own') return { name: ownPhrase || t`My own phrase` };
     if (phrase === 'sequence') return { name: t`Sequence of 33, 33 and 34` };
     const item = items?.find(({ slug }) => slug === phrase);
     if (!item) return { name: '' };
-    const [name, translation] = [item.translit, item.translation].map((sentence) => sentence.replace(/\.$/, ''));
-    return { name: name!, translation, arabic: arabicText(item) };
+    const arabic = arabicText(item);
+    const [translit, translation] = [item.translit, item.translation].map((sentence) => sentence.replace(/\.$/, ''));
+    // Readers of Arabic and Urdu need no transliteration.
+    return { name: direction === 'rtl' ? arabic : translit!, translation, arabic };
   };
 }

@@ -8,4 +8,5 @@ const files = lazyCache((name: 'items') => bundledFile.json<readonly CollectionI
 /** The items of every collection, in order. */
 export const loadItems = (): Promise<readonly CollectionItem[]> => files.load('items');
 
-export const useItems = (isWanted = true): readonly CollectionItem[] | undefined => useCached(files, isWanted ? 'items' : undefined);
+export const useItems = (isWanted = true): readonly CollectionItem[] | undefined =>
+  useCached(files, isWanted ? 'items' : undefined);

@@ -1,5 +1,1 @@
-import type { ReactNode } from 'react';
-
-export default function QuranRoute(): ReactNode {
-  return null;
-}
+export { IndexScreen as default } from '@/features/quran-index/index-screen';

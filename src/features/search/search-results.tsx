@@ -1,0 +1,53 @@
+import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { Divider } from '@/ui/divider';
+import { List, type ListRef } from '@/ui/list';
+import { Loading } from '@/ui/loading';
+import { HitRow } from './hit-row';
+import { NoHits } from './no-hits';
+import { PlaceRow } from './place-row';
+import { ResultSummary } from './result-summary';
+import { SearchTips } from './search-tips';
+import type { Source } from './searches';
+import { useSearch } from './use-search';
+
+type Props = Readonly<{ query: string; onSuggest: (query: string) => void }>;
+
+export const SearchResults = memo(function SearchResults({ query, onSuggest }: Props): ReactNode {
+  const { places, results } = useSearch(query);
+  const [chosen, choose] = useState<Source>();
+  const result = results?.find(({ source }) => source === chosen) ?? results?.[0];
+  const list = useRef<ListRef>(null);
+  useEffect(() => void list.current?.scrollToOffset({ offset: 0, animated: false }), [result]);
+
+  if (query === '') {
+    return (
+      <ScrollView keyboardShouldPersistTaps="handled">
+        <SearchTips onSuggest={onSuggest} />
+      </ScrollView>
+    );
+  }
+  const isPlaceAlone = places.length > 0 && !result;
+  return (
+    <List
+      ref={list}
+      data={result?.ayahs ?? []}
+      extraData={result}
+      keyExtractor={String}
+      renderItem={({ item }) => result && <HitRow ayah={item} result={result} />}
+      estimatedItemSize={220}
+      drawDistance={120}
+      maintainVisibleContentPosition={false}
+      ItemSeparatorComponent={Divider}
+      ListHeaderComponent={
+        <>
+          {places.map((place, index) => (
+            <PlaceRow key={index} place={place} />
+          ))}
+          {results && !isPlaceAlone && <ResultSummary results={results} shown={result} onChoose={choose} />}
+        </>
+      }
+      ListEmptyComponent={isPlaceAlone ? null : results ? <NoHits /> : <Loading />}
+    />
+  );
+});

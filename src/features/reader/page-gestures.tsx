@@ -1,7 +1,8 @@
-import { useLayoutEffect, useMemo, useRef, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import type { Point } from '@/domain/mushaf/layout';
+import { useStableCallback } from '@/ui/use-stable-callback';
 
 export type PageGestureHandlers = Readonly<{
   /** `total` is the whole drag so far, `step` its latest part. */
@@ -18,8 +19,13 @@ export type PageGestureHandlers = Readonly<{
 }>;
 
 export function PageGestures({ children, ...handlers }: PageGestureHandlers & { children: ReactNode }): ReactNode {
-  const latest = useRef(handlers);
-  useLayoutEffect(() => void (latest.current = handlers));
+  const onDrag = useStableCallback(handlers.onDrag);
+  const onDragEnd = useStableCallback(handlers.onDragEnd);
+  const onPinch = useStableCallback(handlers.onPinch);
+  const onPinchEnd = useStableCallback(handlers.onPinchEnd);
+  const onHold = useStableCallback(handlers.onHold);
+  const onTap = useStableCallback(handlers.onTap);
+  const onDoubleTap = useStableCallback((point: Point) => handlers.onDoubleTap?.(point));
   const hasDoubleTap = handlers.onDoubleTap !== undefined;
 
   const gesture = useMemo(() => {
@@ -30,35 +36,35 @@ export function PageGestures({ children, ...handlers }: PageGestureHandlers & { 
     const drag = Gesture.Pan()
       .withTestId('page-drag')
       .maxPointers(1)
-      .onChange((event) => latest.current.onDrag(total(event), { x: event.changeX, y: event.changeY }))
+      .onChange((event) => onDrag(total(event), { x: event.changeX, y: event.changeY }))
       .onEnd((event, isDone) =>
-        latest.current.onDragEnd(isDone ? total(event) : { x: 0, y: 0 }, { x: event.velocityX, y: event.velocityY }),
+        onDragEnd(isDone ? total(event) : { x: 0, y: 0 }, { x: event.velocityX, y: event.velocityY }),
       );
     const pinch = Gesture.Pinch()
-      .onChange((event) => latest.current.onPinch(event.scaleChange, { x: event.focalX, y: event.focalY }))
-      .onEnd(() => latest.current.onPinchEnd());
+      .onChange((event) => onPinch(event.scaleChange, { x: event.focalX, y: event.focalY }))
+      .onEnd(() => onPinchEnd());
     const hold = Gesture.LongPress()
       .withTestId('page-hold')
       .minDuration(400)
-      .onStart((point) => latest.current.onHold(point));
+      .onStart((point) => onHold(point));
     const doubleTap = Gesture.Tap()
       .enabled(hasDoubleTap)
       .numberOfTaps(2)
       .maxDelay(220)
       .maxDistance(30)
-      .onStart((point) => latest.current.onDoubleTap?.(point));
+      .onStart((point) => onDoubleTap(point));
     const tap = Gesture.Tap()
       .withTestId('page-tap')
       .maxDuration(380)
       .maxDistance(10)
-      .onStart((point) => latest.current.onTap(point));
+      .onStart((point) => onTap(point));
     for (const each of [drag, pinch, hold, doubleTap, tap]) each.runOnJS(true);
     return Gesture.Race(
       Gesture.Simultaneous(pinch, drag),
       hold,
       hasDoubleTap ? Gesture.Exclusive(doubleTap, tap) : tap,
     );
-  }, [hasDoubleTap]);
+  }, [hasDoubleTap, onDrag, onDragEnd, onPinch, onPinchEnd, onHold, onTap, onDoubleTap]);
 
   const mouse = {
     onWheel: ({ deltaX, deltaY }: WheelEvent) => handlers.onWheel({ x: -deltaX, y: -deltaY }),

@@ -1,0 +1,57 @@
+import { buildSync } from 'esbuild';
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { resolve } from 'node:path';
+import { toDrawing } from '@/domain/mushaf/drawing';
+import { PALETTES } from '@/ui/theme';
+import { layoutOf, table } from '../test/mushaf-assets';
+import { expect, test } from './support/test';
+
+const require = createRequire(import.meta.url);
+const SCALE = 3;
+/** The glyph of a fatha in the King Fahd font. */
+const FATHA = 104;
+
+test.use({ deviceScaleFactor: SCALE });
+
+/** The phone's painter, on React Native Skia's own binding to CanvasKit. */
+async function phonePainter() {
+  globalThis.CanvasKit = await require('canvaskit-wasm/bin/full/canvaskit')();
+  const alias = { '@shopify/react-native-skia': './test/skia-on-canvaskit.ts' };
+  const contents = "export * from './src/device/paint-skia'; export { Skia } from '@shopify/react-native-skia';";
+  const outfile = resolve(`.build/paint-skia-${process.pid}.cjs`);
+  buildSync({ stdin: { contents, resolveDir: '.' }, bundle: true, platform: 'node', alias, external: ['react-native'], outfile });
+  const { paintSkia, Skia } = require(outfile);
+  const typeface = Skia.Typeface.MakeFreeTypeFaceFromData(Skia.Data.fromBytes(readFileSync('assets/content/mushaf/hafs.ttf')));
+  return (drawing) => {
+    const surface = Skia.Surface.Make(drawing.width * SCALE, drawing.height * SCALE);
+    surface.getCanvas().scale(SCALE, SCALE);
+    paintSkia(surface.getCanvas(), typeface, drawing);
+    return surface.makeImageSnapshot().readPixels().filter((_, index) => index % 4 === 3);
+  };
+}
+
+/** Pixels that are solid in one picture, with no trace of ink on or next to them in the other. */
+function strayInk(one, other, width) {
+  const near = [-width - 1, -width, -width + 1, -1, 0, 1, width - 1, width, width + 1];
+  const strays = (from, to) => from.filter((alpha, at) => alpha > 200 && near.every((step) => !(to[at + step] > 64))).length;
+  return strays(one, other) + strays(other, one);
+}
+
+test('the phone’s painter draws what the web’s does, and one lost fatha would show', async ({ page }) => {
+  const paint = await phonePainter();
+  for (const number of [1, 3, 176, 600, 604]) {
+    await page.goto(`/page/${number}`);
+    const { width, height, alpha } = await page.getByTestId(`mushaf-page-${number}`).locator('canvas').evaluate((canvas) => {
+      const { data } = canvas.getContext('2d').getImageData(0, 0, canvas.width, canvas.height);
+      return { width: canvas.width, height: canvas.height, alpha: data.filter((_, index) => index % 4 === 3).toBase64() };
+    });
+    const web = new Uint8Array(Buffer.from(alpha, 'base64'));
+    const drawing = toDrawing(table, layoutOf(number, { width: width / SCALE, height: height / SCALE }), PALETTES.light);
+    expect(strayInk(web, paint(drawing), width), `page ${number}`).toBe(0);
+
+    const run = drawing.runs.find(({ glyphs }) => glyphs.includes(FATHA));
+    run.xs[run.glyphs.indexOf(FATHA)] = -100;
+    expect(strayInk(web, paint(drawing), width), `page ${number} without a fatha`).toBeGreaterThan(10);
+  }
+});

@@ -35,7 +35,7 @@ const config: ExpoConfig = {
     // First in the list, so that it runs after the plugins whose work it trims.
     './plugins/with-local-data-only.cjs',
     './plugins/with-unplug-event.cjs',
-    ['expo-router', { asyncRoutes: { web: 'production', default: false }, sitemap: false }],
+    ['expo-router', { sitemap: false }],
     ['expo-localization', { supportsRTL: true, supportedLocales: ['en', 'ar', 'ur', 'id'] }],
     [
       'expo-splash-screen',

@@ -3,7 +3,11 @@ import { expect, test } from './support/test';
 
 test.use({ serviceWorkers: 'allow' });
 
-test('closed on page 250 and opened again offline, Continue leads to page 250', async ({ page, context, goOffline }) => {
+test('closed on page 250 and opened again offline, Continue leads to page 250', async ({
+  page,
+  context,
+  goOffline,
+}) => {
   await goOffline();
   await page.goto('/page/249');
   await pageInView(page, 249);

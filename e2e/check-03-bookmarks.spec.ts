@@ -4,7 +4,10 @@ import { button, expect, test } from './support/test';
 test.describe('offline', () => {
   test.use({ serviceWorkers: 'allow' });
 
-  test('a bookmark on 2:255 is the list’s one entry, and a swipe deletes it with an undo', async ({ page, goOffline }) => {
+  test('a bookmark on 2:255 is the list’s one entry, and a swipe deletes it with an undo', async ({
+    page,
+    goOffline,
+  }) => {
     await goOffline();
     await page.goto('/bookmarks');
     await expect(page.getByText('No bookmarks yet.')).toBeVisible();

@@ -15,7 +15,9 @@ test.describe('offline', () => {
       const [arabic, english] = [page.getByTestId(`ayah-1-${ayah}`), page.getByTestId(`translation-1:${ayah}`)];
       await english.scrollIntoViewIfNeeded();
       await expect(arabic.locator('canvas')).toBeVisible();
-      await expect.poll(async () => (await english.boundingBox()).y - (await arabic.boundingBox()).y).toBeGreaterThan(40);
+      await expect
+        .poll(async () => (await english.boundingBox()).y - (await arabic.boundingBox()).y)
+        .toBeGreaterThan(40);
     }
   });
 });
@@ -59,7 +61,9 @@ test('scrolling the translation moves the place that the page view returns to', 
   await pageInView(page, 604);
 });
 
-test('with no translation chosen, the view leads to the settings; two can then be shown with the transliteration', async ({ page }) => {
+test('with no translation chosen, the view leads to the settings; two can then be shown with the transliteration', async ({
+  page,
+}) => {
   await page.goto('/settings/translation');
   await page.getByRole('radio', { name: 'None' }).click();
   await page.goto('/page/1');

@@ -14,27 +14,41 @@ const FATHA = 104;
 
 test.use({ deviceScaleFactor: SCALE });
 
+/** From 0 to 255 for each pixel, as it would look on white. */
+const darkness = (rgba) =>
+  new Uint8Array(rgba.length / 4).map((_, at) => ((255 - rgba[4 * at]) * rgba[4 * at + 3]) / 255);
+
 /** The phone's painter, on React Native Skia's own binding to CanvasKit. */
 async function phonePainter() {
   globalThis.CanvasKit = await require('canvaskit-wasm/bin/full/canvaskit')();
   const alias = { '@shopify/react-native-skia': './test/skia-on-canvaskit.ts' };
   const contents = "export * from './src/device/paint-skia'; export { Skia } from '@shopify/react-native-skia';";
   const outfile = resolve(`.build/paint-skia-${process.pid}.cjs`);
-  buildSync({ stdin: { contents, resolveDir: '.' }, bundle: true, platform: 'node', alias, external: ['react-native'], outfile });
+  buildSync({
+    stdin: { contents, resolveDir: '.' },
+    bundle: true,
+    platform: 'node',
+    alias,
+    external: ['react-native'],
+    outfile,
+  });
   const { paintSkia, Skia } = require(outfile);
-  const typeface = Skia.Typeface.MakeFreeTypeFaceFromData(Skia.Data.fromBytes(readFileSync('assets/content/mushaf/hafs.ttf')));
+  const typeface = Skia.Typeface.MakeFreeTypeFaceFromData(
+    Skia.Data.fromBytes(readFileSync('assets/content/mushaf/hafs.ttf')),
+  );
   return (drawing) => {
     const surface = Skia.Surface.Make(drawing.width * SCALE, drawing.height * SCALE);
     surface.getCanvas().scale(SCALE, SCALE);
     paintSkia(surface.getCanvas(), typeface, drawing);
-    return surface.makeImageSnapshot().readPixels().filter((_, index) => index % 4 === 3);
+    return darkness(surface.makeImageSnapshot().readPixels());
   };
 }
 
 /** Pixels that are solid in one picture, with no trace of ink on or next to them in the other. */
 function strayInk(one, other, width) {
   const near = [-width - 1, -width, -width + 1, -1, 0, 1, width - 1, width, width + 1];
-  const strays = (from, to) => from.filter((alpha, at) => alpha > 200 && near.every((step) => !(to[at + step] > 64))).length;
+  const strays = (from, to) =>
+    from.filter((dark, at) => dark > 200 && near.every((step) => !(to[at + step] > 64))).length;
   return strays(one, other) + strays(other, one);
 }
 
@@ -42,12 +56,23 @@ test('the phone’s painter draws what the web’s does, and one lost fatha woul
   const paint = await phonePainter();
   for (const number of [1, 3, 176, 600, 604]) {
     await page.goto(`/page/${number}`);
-    const { width, height, alpha } = await page.getByTestId(`mushaf-page-${number}`).locator('canvas').evaluate((canvas) => {
-      const { data } = canvas.getContext('2d').getImageData(0, 0, canvas.width, canvas.height);
-      return { width: canvas.width, height: canvas.height, alpha: data.filter((_, index) => index % 4 === 3).toBase64() };
-    });
-    const web = new Uint8Array(Buffer.from(alpha, 'base64'));
-    const drawing = toDrawing(table, layoutOf(number, { width: width / SCALE, height: height / SCALE }), PALETTES.light);
+    const { width, height, pixels } = await page
+      .getByTestId(`mushaf-page-${number}`)
+      .locator('canvas')
+      .evaluate((canvas) => {
+        const { data } = canvas.getContext('2d').getImageData(0, 0, canvas.width, canvas.height);
+        return {
+          width: canvas.width,
+          height: canvas.height,
+          pixels: new Uint8Array(data.buffer).toBase64(),
+        };
+      });
+    const web = darkness(Buffer.from(pixels, 'base64'));
+    const drawing = toDrawing(
+      table,
+      layoutOf(number, { width: width / SCALE, height: height / SCALE }),
+      PALETTES.light,
+    );
     expect(strayInk(web, paint(drawing), width), `page ${number}`).toBe(0);
 
     const run = drawing.runs.find(({ glyphs }) => glyphs.includes(FATHA));

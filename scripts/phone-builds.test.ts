@@ -17,7 +17,8 @@ describe('the native projects that prebuild writes', () => {
   beforeAll(async () => {
     rmSync(project, { recursive: true, force: true });
     mkdirSync(project, { recursive: true });
-    for (const path of ['package.json', 'app.config.ts', 'plugins', 'assets/content/icons']) cpSync(path, join(project, path), { recursive: true });
+    for (const path of ['package.json', 'app.config.ts', 'plugins', 'assets/content/icons'])
+      cpSync(path, join(project, path), { recursive: true });
     symlinkSync(resolve('node_modules'), join(project, 'node_modules'), 'junction');
     await expo(project, 'prebuild --no-install');
   });
@@ -56,7 +57,9 @@ describe('the native projects that prebuild writes', () => {
   });
 
   test('the folder with the place and the recordings stays out of both cloud backups', () => {
-    expect(read('android/app/src/main/AndroidManifest.xml')).toMatch(/fullBackupContent="@xml\/backup_rules".*dataExtractionRules=/);
+    expect(read('android/app/src/main/AndroidManifest.xml')).toMatch(
+      /fullBackupContent="@xml\/backup_rules".*dataExtractionRules=/,
+    );
     for (const rules of ['backup_rules', 'data_extraction_rules']) {
       expect(read(`android/app/src/main/res/xml/${rules}.xml`)).toContain('<exclude domain="file" path="no-backup" />');
     }
@@ -64,20 +67,29 @@ describe('the native projects that prebuild writes', () => {
   });
 
   test('Android tells the app when headphones are pulled', () => {
-    expect(read('android/app/src/main/java/app/offlinequran/reader/MainApplication.kt')).toContain('ACTION_AUDIO_BECOMING_NOISY');
+    expect(read('android/app/src/main/java/app/offlinequran/reader/MainApplication.kt')).toContain(
+      'ACTION_AUDIO_BECOMING_NOISY',
+    );
   });
 });
 
-test('both phone bundles export, with the Quran in them and WatermelonDB on our driver', { timeout: 600_000 }, async () => {
-  const folder = '.build/phones';
-  // Hermes' compiler has no build for Linux on Arm.
-  const flags = process.platform === 'linux' && process.arch === 'arm64' ? ' --no-bytecode' : '';
-  await expo('.', `export --platform android --platform ios --output-dir ${folder}${flags}`);
-  const { fileMetadata } = JSON.parse(readFileSync(join(folder, 'metadata.json'), 'utf8'));
-  const mushafFiles = readdirSync('assets/content/mushaf').filter((name) => name.endsWith('.dat'));
-  for (const { bundle, assets } of [fileMetadata.android, fileMetadata.ios]) {
-    const code = readFileSync(join(folder, bundle), 'latin1');
-    expect([code.includes('The SQLite dispatcher has no'), code.includes('WMDatabaseJSIBridge')]).toEqual([true, false]);
-    expect(assets.filter(({ ext }) => ext === 'dat').length).toBeGreaterThan(mushafFiles.length + 10);
-  }
-});
+test(
+  'both phone bundles export, with the Quran in them and WatermelonDB on our driver',
+  { timeout: 600_000 },
+  async () => {
+    const folder = '.build/phones';
+    // Hermes' compiler has no build for Linux on Arm.
+    const flags = process.platform === 'linux' && process.arch === 'arm64' ? ' --no-bytecode' : '';
+    await expo('.', `export --platform android --platform ios --output-dir ${folder}${flags}`);
+    const { fileMetadata } = JSON.parse(readFileSync(join(folder, 'metadata.json'), 'utf8'));
+    const mushafFiles = readdirSync('assets/content/mushaf').filter((name) => name.endsWith('.dat'));
+    for (const { bundle, assets } of [fileMetadata.android, fileMetadata.ios]) {
+      const code = readFileSync(join(folder, bundle), 'latin1');
+      expect([code.includes('The SQLite dispatcher has no'), code.includes('WMDatabaseJSIBridge')]).toEqual([
+        true,
+        false,
+      ]);
+      expect(assets.filter(({ ext }) => ext === 'dat').length).toBeGreaterThan(mushafFiles.length + 10);
+    }
+  },
+);

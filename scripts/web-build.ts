@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { generateSW } from 'workbox-build';
 import { RABBANA_FOLDER } from '@/domain/audio/catalogue';
 import { runTool } from './run-tool';
+import { tunePage } from './tune-page';
 
 const INPUTS = [
   'src',
@@ -14,6 +15,7 @@ const INPUTS = [
   'babel.config.cjs',
   'package-lock.json',
   'scripts/web-build.ts',
+  'scripts/tune-page.ts',
 ];
 
 function filesIn(path: string): string[] {
@@ -57,6 +59,7 @@ async function exportApp(folder: string): Promise<void> {
   );
   rmSync(join(folder, 'metadata.json'));
   for (const side of [192, 512]) cpSync(`assets/content/icons/icon-${side}.png`, join(folder, `icon-${side}.png`));
+  tunePage(folder);
   await writeServiceWorker(folder);
 }
 

@@ -18,7 +18,10 @@ export async function longPress(page, locator) {
 
 /** How much of a page's canvas has ink on it, from 0 to 1. */
 export const inkOn = (page, number) =>
-  page.getByTestId(`mushaf-page-${number}`).locator('canvas').evaluate((canvas) => {
-    const { data } = canvas.getContext('2d').getImageData(0, 0, canvas.width, canvas.height);
-    return data.filter((value, index) => index % 4 === 3 && value > 128).length / (data.length / 4);
-  });
+  page
+    .getByTestId(`mushaf-page-${number}`)
+    .locator('canvas')
+    .evaluate((canvas) => {
+      const { data } = canvas.getContext('2d').getImageData(0, 0, canvas.width, canvas.height);
+      return data.filter((value, index) => index % 4 === 3 && value > 128).length / (data.length / 4);
+    });

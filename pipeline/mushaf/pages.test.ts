@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { gzipSync } from 'node:zlib';
 import { ayahs, layoutOf, pages, table } from '@test/mushaf-assets';
 import { toDrawing } from '@/domain/mushaf/drawing';
-import { flowLayout } from '@/domain/mushaf/flow-layout';
+import { flowLayout, flowWords } from '@/domain/mushaf/flow-layout';
 import { placementAt } from '@/domain/mushaf/mushaf-data';
 import { PAGE_ASPECT } from '@/domain/mushaf/page-layout';
 import { toAyahId } from '@/domain/quran/ayah';
@@ -24,13 +24,20 @@ const extents = new Map();
 
 /** Each glyph that a word or label draws, with its box and a way to its outline. */
 function inkOf(placed) {
-  const { runs } = toDrawing(table, { words: [], labels: [placed], ornaments: [] }, { quranInk: 'ink', accent: 'accent' });
+  const { runs } = toDrawing(
+    table,
+    { words: [], labels: [placed], ornaments: [] },
+    { quranInk: 'ink', accent: 'accent' },
+  );
   return runs.flatMap(({ glyphs, xs, ys, em, scaleX }) =>
     glyphs.flatMap((glyph, index) => {
       if (!extents.has(glyph)) extents.set(glyph, quranShaper.font.glyphExtents(glyph));
       const { xBearing, yBearing, width, height } = extents.get(glyph);
       const place = ([x, y]) => [xs[index] + (x * em * scaleX) / 2048, ys[index] - (y * em) / 2048];
-      const [[left, top], [right, bottom]] = [place([xBearing, yBearing]), place([xBearing + width, yBearing + height])];
+      const [[left, top], [right, bottom]] = [
+        place([xBearing, yBearing]),
+        place([xBearing + width, yBearing + height]),
+      ];
       return width === 0 ? [] : { left, top, right, bottom, points: () => outlinePoints(glyph).map(place) };
     }),
   );
@@ -38,7 +45,9 @@ function inkOf(placed) {
 
 const outside = (layout) =>
   [...layout.words, ...layout.labels].filter((placed) =>
-    inkOf(placed).some(({ left, right, top, bottom }) => left < 0 || top < 0 || right > layout.width || bottom > layout.height),
+    inkOf(placed).some(
+      ({ left, right, top, bottom }) => left < 0 || top < 0 || right > layout.width || bottom > layout.height,
+    ),
   );
 
 test('every word is drawn with its own letters and marks, changed by nothing but tatweel', () => {
@@ -69,7 +78,8 @@ test('no ink lies outside its page', () => {
 
 test('no two words on a line touch, except for the overlines of a sajdah', () => {
   const NEAR = 40;
-  const overlap = (a, b) => a.left - NEAR < b.right && b.left - NEAR < a.right && a.top - NEAR < b.bottom && b.top - NEAR < a.bottom;
+  const overlap = (a, b) =>
+    a.left - NEAR < b.right && b.left - NEAR < a.right && a.top - NEAR < b.bottom && b.top - NEAR < a.bottom;
   const touch = (a, b) => {
     const others = b.points();
     return a.points().some(([x, y]) => others.some(([u, v]) => Math.abs(x - u) < NEAR && Math.abs(y - v) < NEAR));
@@ -78,7 +88,8 @@ test('no two words on a line touch, except for the overlines of a sajdah', () =>
     const { words } = layoutOf(page, TIGHTEST);
     const ink = words.map(inkOf);
     return words.slice(1).flatMap((word, before) => {
-      if (word.y !== words[before].y || [word, words[before]].every((each) => textOf(each).includes('\u06e4'))) return [];
+      if (word.y !== words[before].y || [word, words[before]].every((each) => textOf(each).includes('\u06e4')))
+        return [];
       const collides = ink[before].some((a) => ink[before + 1].some((b) => overlap(a, b) && touch(a, b)));
       return collides ? `${page}: ${textOf(word)}` : [];
     });
@@ -87,9 +98,8 @@ test('no two words on a line touch, except for the overlines of a sajdah', () =>
 });
 
 test('flowed text keeps its ink inside its box at the largest size on the smallest screen', () => {
-  const clipped = ayahs.flatMap(({ forms }, index) => {
-    const words = forms.map((form, at) => ({ form, ayah: index + 1, word: at + 1, isMarker: at === forms.length - 1 }));
-    return flowLayout(table, words, { width: 288, em: 80, align: 'start' }).flatMap(outside);
+  const clipped = ayahs.flatMap((ayah, index) => {
+    return flowLayout(table, flowWords(index + 1, ayah), { width: 288, em: 80, align: 'start' }).flatMap(outside);
   });
   expect(clipped.map(textOf)).toEqual([]);
 });
@@ -104,16 +114,22 @@ test.each([
 });
 
 test('the vowelled name in each frame has the letters of the surah’s name in the index', () => {
-  expect(SURAH_TITLES.map((title) => title.replace(/\p{M}/gu, ''))).toEqual(SURAHS.map(({ nameArabic }) => `سورة ${nameArabic}`));
+  expect(SURAH_TITLES.map((title) => title.replace(/\p{M}/gu, ''))).toEqual(
+    SURAHS.map(({ nameArabic }) => `سورة ${nameArabic}`),
+  );
 });
 
 test('text with one vowel changed is refused', () => {
   const texts = ayahs.map(({ text }) => text);
   expect(() => assertUnaltered(texts)).not.toThrow();
-  expect(() => assertUnaltered(texts.with(261, texts[261].replace('\u064f', '\u064e')))).toThrow('not the expected one');
+  expect(() => assertUnaltered(texts.with(261, texts[261].replace('\u064f', '\u064e')))).toThrow(
+    'not the expected one',
+  );
 });
 
 test('text, layout and font come to less than 2 MB gzipped', () => {
   const files = readdirSync('assets/content/mushaf').filter((name) => /\.(dat|ttf)$/.test(name));
-  expect(files.reduce((sum, name) => sum + gzipSync(readFileSync(`assets/content/mushaf/${name}`)).length, 0)).toBeLessThan(2_000_000);
+  expect(
+    files.reduce((sum, name) => sum + gzipSync(readFileSync(`assets/content/mushaf/${name}`)).length, 0),
+  ).toBeLessThan(2_000_000);
 });

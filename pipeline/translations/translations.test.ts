@@ -5,9 +5,13 @@ import { defaultTranslation, groupOf, TRANSLATION_IDS } from '@/domain/quran/tra
 const texts = (id) => JSON.parse(readFileSync(`assets/content/translations/${id}.dat`, 'utf8'));
 
 test.each(TRANSLATION_IDS)('every ayah has its text from the %s package', (id) => {
-  const packaged = JSON.parse(readFileSync(`node_modules/quran-json/dist/quran_${id}.json`, 'utf8')).flatMap(({ verses }) => verses);
+  const packaged = JSON.parse(readFileSync(`node_modules/quran-json/dist/quran_${id}.json`, 'utf8')).flatMap(
+    ({ verses }) => verses,
+  );
   const ours = texts(id);
-  const differing = packaged.flatMap(({ translation }, index) => (groupOf(ours, index + 1).text === translation.trim() ? [] : index + 1));
+  const differing = packaged.flatMap(({ translation }, index) =>
+    groupOf(ours, index + 1).text === translation.trim() ? [] : index + 1,
+  );
   expect(differing).toEqual(id === 'en' ? [toAyahId(17, 61)] : []);
 });
 

@@ -2,12 +2,10 @@ import { useLayoutEffect, useRef } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { pixelsPerDp } from '@/domain/mushaf/drawing';
 import type { GlyphFont, loadGlyphFont as nativeLoad, GlyphCanvas as NativeCanvas } from './glyph-canvas';
+import { outlinesOf } from './font-outlines';
 import { paintCanvas, type Outlines } from './paint-canvas';
 
-export const loadGlyphFont: typeof nativeLoad = async (file) => {
-  const [{ outlinesOf }, bytes] = await Promise.all([import('./font-outlines'), file]);
-  return outlinesOf(bytes) as unknown as GlyphFont;
-};
+export const loadGlyphFont: typeof nativeLoad = async (file) => outlinesOf(await file) as unknown as GlyphFont;
 
 export const GlyphCanvas: typeof NativeCanvas = ({ font, drawing, zoom = 1 }) => {
   const canvas = useRef<HTMLCanvasElement>(null);

@@ -1,7 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import type { Inking } from '@/domain/mushaf/drawing';
-import { FLOW_PITCH, flowLayout } from '@/domain/mushaf/flow-layout';
+import { FLOW_PITCH, flowLayout, flowWords } from '@/domain/mushaf/flow-layout';
 import { wordAt, type PlacedWord } from '@/domain/mushaf/layout';
 import type { AyahId } from '@/domain/quran/ayah';
 import { wordsOf } from '@/domain/quran/words';
@@ -35,9 +35,7 @@ export function QuranText(props: Props): ReactNode {
 
   const blocks = useMemo(() => {
     if (!typeface || !data) return [];
-    const count = data.forms.length - 1;
-    const words = data.forms.map((form, index) => ({ ayah, form, word: index + 1, isMarker: index === count }));
-    const shown = words.slice(fromWord - 1, toWord >= count ? undefined : toWord);
+    const shown = flowWords(ayah, data).slice(fromWord - 1, toWord >= data.forms.length - 1 ? undefined : toWord);
     return flowLayout(typeface.table, shown, { width, em: size, align });
   }, [typeface, data, ayah, fromWord, toWord, width, size, align]);
 

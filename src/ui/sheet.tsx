@@ -7,7 +7,6 @@ import { Directed } from './directed';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 import { COLUMN_WIDTH, radius, space, useTheme } from './theme';
-import { useReducedMotion } from './use-reduced-motion';
 
 type Props = Readonly<{
   visible?: boolean;
@@ -34,7 +33,6 @@ function OpenSheet({ title, onClose, padded = true, children }: Props): ReactNod
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      animationType={useReducedMotion() ? 'none' : 'fade'}
       aria-label={title}
       onRequestClose={onClose}
     >

@@ -22,7 +22,9 @@ const NEEDS = [
 test.each(Object.keys(PALETTES))('all text in the %s theme stands out from its ground', (name) => {
   const colors = PALETTES[name];
   const weak = NEEDS.flatMap(([inks, grounds, least]) =>
-    inks.flatMap((ink) => grounds.filter((ground) => contrast(colors[ink], colors[ground]) < least).map((ground) => `${ink} on ${ground}`)),
+    inks.flatMap((ink) =>
+      grounds.filter((ground) => contrast(colors[ink], colors[ground]) < least).map((ground) => `${ink} on ${ground}`),
+    ),
   );
   expect(weak).toEqual([]);
 });

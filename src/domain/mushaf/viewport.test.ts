@@ -13,7 +13,8 @@ test.each([
 
 test('zooming holds the point under the fingers, and panning never leaves the sheet', () => {
   const arrangement = arrange({ width: 400, height: 800 });
-  const point = (most) => fc.record({ x: fc.integer({ min: -most, max: 400 }), y: fc.integer({ min: -most, max: 800 }) });
+  const point = (most) =>
+    fc.record({ x: fc.integer({ min: -most, max: 400 }), y: fc.integer({ min: -most, max: 800 }) });
   fc.assert(
     fc.property(point(0), fc.integer({ min: 1, max: 9 }), point(9000), (focus, zoom, drag) => {
       const viewport = zoomed(AT_REST, zoom, focus, arrangement);

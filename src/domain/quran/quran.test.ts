@@ -16,7 +16,11 @@ test.each([
 
 test('pages know their surahs, hizb marks and sajdahs', () => {
   expect(surahsOnPage(604)).toEqual([112, 113, 114]);
-  expect([4, 5, 582].map((page) => hizbMarkIn(pageRange(page)))).toEqual([undefined, { hizb: 1, quartersIn: 1 }, { hizb: 59, quartersIn: 0 }]);
+  expect([4, 5, 582].map((page) => hizbMarkIn(pageRange(page)))).toEqual([
+    undefined,
+    { hizb: 1, quartersIn: 1 },
+    { hizb: 59, quartersIn: 0 },
+  ]);
   expect([175, 176].map((page) => hasSajdah(pageRange(page)))).toEqual([false, true]);
   expect(SURAHS.filter(({ revelation }) => revelation === 'medinan')).toHaveLength(28);
 });
@@ -26,7 +30,9 @@ test('any ayah is found again, whatever digits, separator and spaces it is typed
   const separator = fc.constantFrom(':', ' : ', '.', ',', '،', '/', '-', ' ', '：', '٫');
   fc.assert(
     fc.property(fc.integer({ min: 1, max: 6236 }), digits, separator, (id, system, between) => {
-      const parts = ayahKey(id).split(':').map((part) => Number(part).toLocaleString(`en-u-nu-${system}`));
+      const parts = ayahKey(id)
+        .split(':')
+        .map((part) => Number(part).toLocaleString(`en-u-nu-${system}`));
       expect(parseGoTo(` ${parts.join(between)}\u200f `)).toEqual({ kind: 'ayah', ayah: id });
       expect(parseAyahKey(ayahKey(id))).toBe(id);
     }),

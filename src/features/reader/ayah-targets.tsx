@@ -37,11 +37,14 @@ export function AyahTargets({ layout, first, ayahs, openMenu }: Props): ReactNod
       band.width > longest.width ? band : longest,
     );
     return (
-      <View key={index} style={[styles.target, { left: x, top: y, width, height }]}>
-        <View {...ayahButtonProps(id, hint, openMenu)} aria-label={text} style={styles.fill} />
-      </View>
+      <View
+        key={index}
+        {...ayahButtonProps(id, hint, openMenu)}
+        aria-label={text}
+        style={[styles.target, { left: x, top: y, width, height }]}
+      />
     );
   });
 }
 
-const styles = StyleSheet.create({ target: { position: 'absolute' }, fill: { flex: 1, cursor: 'auto' } });
+const styles = StyleSheet.create({ target: { position: 'absolute', cursor: 'auto' } });

@@ -2,16 +2,21 @@ import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactNode } from 'react';
 import type { AyahId } from '@/domain/quran/ayah';
 import { parseGoTo } from '@/domain/quran/go-to';
-import { pageRange } from '@/domain/quran/pages';
+import type { PageNumber } from '@/domain/quran/page-number';
+import { pageOf, pageRange } from '@/domain/quran/pages';
 import { RecentPlaces } from '@/parts/recent-places';
 import { goToProblem } from '@/services/go-to-problem';
 import { Button } from '@/ui/button';
 import { Sheet } from '@/ui/sheet';
 import { TextField } from '@/ui/text-field';
 
-type Props = Readonly<{ onGo: (ayah: AyahId, isSought?: boolean) => void; onClose: () => void }>;
+type Props = Readonly<{
+  onGo: (ayah: AyahId, isSought?: boolean) => void;
+  /** Told of each place that the text so far names. */ onExpect: (page: PageNumber) => void;
+  onClose: () => void;
+}>;
 
-export function GoToSheet({ onGo, onClose }: Props): ReactNode {
+export function GoToSheet({ onGo, onExpect, onClose }: Props): ReactNode {
   const { t } = useLingui();
   const [text, setText] = useState('');
   const [error, setError] = useState<string>();
@@ -41,6 +46,9 @@ export function GoToSheet({ onGo, onClose }: Props): ReactNode {
         onChangeText={(typed) => {
           setText(typed);
           setError(undefined);
+          const named = parseGoTo(typed);
+          if (named.kind === 'page' || named.kind === 'ayah')
+            onExpect(named.kind === 'page' ? named.page : pageOf(named.ayah));
         }}
         onSubmitEditing={submit}
       />

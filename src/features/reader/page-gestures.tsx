@@ -24,6 +24,7 @@ export function PageGestures({ children, ...handlers }: PageGestureHandlers & { 
   const onPinch = useStableCallback(handlers.onPinch);
   const onPinchEnd = useStableCallback(handlers.onPinchEnd);
   const onHold = useStableCallback(handlers.onHold);
+  const onWheel = useStableCallback(handlers.onWheel);
   const onTap = useStableCallback(handlers.onTap);
   const onDoubleTap = useStableCallback((point: Point) => handlers.onDoubleTap?.(point));
   const hasDoubleTap = handlers.onDoubleTap !== undefined;
@@ -66,23 +67,26 @@ export function PageGestures({ children, ...handlers }: PageGestureHandlers & { 
     );
   }, [hasDoubleTap, onDrag, onDragEnd, onPinch, onPinchEnd, onHold, onTap, onDoubleTap]);
 
-  const mouse = {
-    onWheel: ({ deltaX, deltaY }: WheelEvent) => handlers.onWheel({ x: -deltaX, y: -deltaY }),
-    onContextMenu: (event: MouseEvent) => {
-      event.preventDefault();
-      const { left, top } = (event.currentTarget as Element).getBoundingClientRect();
-      handlers.onHold({ x: event.clientX - left, y: event.clientY - top });
-    },
-  };
-  return (
-    <GestureHandlerRootView style={styles.fill}>
-      <GestureDetector gesture={gesture} enableContextMenu>
-        <View collapsable={false} style={styles.fill} {...mouse}>
-          {children}
-        </View>
-      </GestureDetector>
-    </GestureHandlerRootView>
-  );
+  // The same element each time, as the detector sets all its gestures up anew whenever it renders.
+  return useMemo(() => {
+    const mouse = {
+      onWheel: ({ deltaX, deltaY }: WheelEvent) => onWheel({ x: -deltaX, y: -deltaY }),
+      onContextMenu: (event: MouseEvent) => {
+        event.preventDefault();
+        const { left, top } = (event.currentTarget as Element).getBoundingClientRect();
+        onHold({ x: event.clientX - left, y: event.clientY - top });
+      },
+    };
+    return (
+      <GestureHandlerRootView style={styles.fill}>
+        <GestureDetector gesture={gesture}>
+          <View collapsable={false} style={styles.fill} {...mouse}>
+            {children}
+          </View>
+        </GestureDetector>
+      </GestureHandlerRootView>
+    );
+  }, [gesture, onWheel, onHold, children]);
 }
 
 const styles = StyleSheet.create({ fill: { flex: 1, overflow: 'hidden' } });

@@ -1,5 +1,14 @@
-import { useEffect, useImperativeHandle, useLayoutEffect, useRef, useState, type ReactNode, type Ref } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
+import {
+  useEffect,
+  useImperativeHandle,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { StyleSheet } from 'react-native';
 import { haptics } from '@/device/haptics';
 import { wordAt, type Layout, type PlacedWord, type Point } from '@/domain/mushaf/layout';
 import { pageLeft, pagesOnSheet, sheetOf, toSheetPoint, turnOfSwipe, type Arrangement } from '@/domain/mushaf/viewport';
@@ -7,18 +16,19 @@ import { PAGE_COUNT, toPageNumber, type PageNumber } from '@/domain/quran/page-n
 import { useShortcuts } from '@/parts/use-shortcuts';
 import { loadPage } from '@/services/mushaf';
 import { Directed } from '@/ui/directed';
-import { useTheme } from '@/ui/theme';
 import { useReducedMotion } from '@/ui/use-reduced-motion';
-import { MushafPage } from './mushaf-page';
 import { PageGestures } from './page-gestures';
 import { GLIDE_MS, PageMotion } from './page-motion';
 import type { ReadingAids } from './reading-aids';
+import { InViewContext, SheetRow } from './sheet-row';
 import { useDrawnSheets } from './use-drawn-sheets';
 
 export type PagerControls = Readonly<{ zoomBy: (factor: number) => void }>;
 
 type Props = Readonly<{
   page: PageNumber;
+  /** A page that the reader is likely to jump to, which is drawn ahead. */
+  expected?: PageNumber;
   arrangement: Arrangement;
   aids: ReadingAids;
   onTurn: (step: number) => void;
@@ -29,9 +39,8 @@ type Props = Readonly<{
 const DOUBLE_TAP_ZOOM = 2;
 const PAGES_READ_AHEAD = 4;
 
-export function Pager({ page, arrangement, aids, onTurn, onTap, ref }: Props): ReactNode {
+export function Pager({ page, expected, arrangement, aids, onTurn, onTap, ref }: Props): ReactNode {
   const { room, pagesPerSheet } = arrangement;
-  const { colors } = useTheme();
   const glides = !useReducedMotion();
   const [motion] = useState(() => new PageMotion());
   const [layouts] = useState(() => new Map<PageNumber, Layout>());
@@ -40,7 +49,7 @@ export function Pager({ page, arrangement, aids, onTurn, onTap, ref }: Props): R
   const [sheet, count] = [sheetOf(page, arrangement), PAGE_COUNT / pagesPerSheet];
   const [swipedTo, setSwipedTo] = useState<number>();
   const wasSwiped = glides && swipedTo === sheet;
-  const drawnSheets = useDrawnSheets(sheet, count, wasSwiped ? GLIDE_MS : 30);
+  const slots = useDrawnSheets(sheet, expected && sheetOf(expected, arrangement), count, wasSwiped ? GLIDE_MS : 30);
   const dragAxis = useRef<'turn' | 'pan'>(undefined);
 
   useLayoutEffect(() => motion.slideTo(sheet * room.width, wasSwiped), [motion, sheet, room.width, wasSwiped]);
@@ -99,53 +108,31 @@ export function Pager({ page, arrangement, aids, onTurn, onTap, ref }: Props): R
     aids.openMenu({ ayah: word.ayah, word: word.isMarker ? undefined : word.word });
   }
 
-  const zoomTransform = [{ translateX: motion.x }, { translateY: motion.y }, { scale: motion.zoom }];
+  const inView = useMemo(() => ({ sheet, zoom: drawnZoom }), [sheet, drawnZoom]);
+  const row = useMemo(
+    () => <SheetRow {...{ slots, arrangement, aids, layouts, motion }} />,
+    [slots, arrangement, aids, layouts, motion],
+  );
   return (
     <Directed direction="ltr" style={styles.fill}>
-      <PageGestures
-        onDrag={drag}
-        onDragEnd={endDrag}
-        onPinch={(factor, focus) => motion.zoomTo(motion.viewport.zoom * factor, focus, arrangement)}
-        onPinchEnd={() => setDrawnZoom(motion.viewport.zoom)}
-        onTap={tap}
-        onDoubleTap={
-          aids.isHidden ? undefined : (point) => zoomTo(motion.viewport.zoom > 1 ? 1 : DOUBLE_TAP_ZOOM, point)
-        }
-        onHold={hold}
-        onWheel={(step) => motion.panBy(step, arrangement)}
-      >
-        <Animated.View style={[StyleSheet.absoluteFill, { transform: [{ translateX: motion.slide }] }]}>
-          {drawnSheets.map(
-            (drawn, slot) =>
-              drawn !== undefined && (
-                <View key={slot} style={[styles.slot, room, { transform: [{ translateX: -drawn * room.width }] }]}>
-                  <Animated.View style={[styles.sheet, arrangement.sheet, { transform: zoomTransform }]}>
-                    {pagesOnSheet(drawn, arrangement).map((number, index) => (
-                      <MushafPage
-                        key={index}
-                        page={number}
-                        size={arrangement.page}
-                        left={pageLeft(index, arrangement)}
-                        zoom={drawn === sheet ? drawnZoom : 1}
-                        isInView={drawn === sheet}
-                        aids={aids}
-                        layouts={layouts}
-                      />
-                    ))}
-                    {pagesPerSheet === 2 && <View style={[styles.spine, { backgroundColor: colors.border }]} />}
-                  </Animated.View>
-                </View>
-              ),
-          )}
-        </Animated.View>
-      </PageGestures>
+      <InViewContext value={inView}>
+        <PageGestures
+          onDrag={drag}
+          onDragEnd={endDrag}
+          onPinch={(factor, focus) => motion.zoomTo(motion.viewport.zoom * factor, focus, arrangement)}
+          onPinchEnd={() => setDrawnZoom(motion.viewport.zoom)}
+          onTap={tap}
+          onDoubleTap={
+            aids.isHidden ? undefined : (point) => zoomTo(motion.viewport.zoom > 1 ? 1 : DOUBLE_TAP_ZOOM, point)
+          }
+          onHold={hold}
+          onWheel={(step) => motion.panBy(step, arrangement)}
+        >
+          {row}
+        </PageGestures>
+      </InViewContext>
     </Directed>
   );
 }
 
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  slot: { position: 'absolute', overflow: 'hidden' },
-  sheet: { transformOrigin: '0px 0px' },
-  spine: { position: 'absolute', left: '50%', top: 12, bottom: 12, width: 1 },
-});
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -105,6 +105,7 @@ function OpenReader({ link, Foot }: Readonly<{ link: ReaderLink; Foot: Props['Fo
             <Pager
               ref={pager}
               page={reader.page}
+              expected={sheet?.kind === 'go-to' ? sheet.expected : undefined}
               arrangement={reader.arrangement}
               aids={aids}
               onTurn={turn}

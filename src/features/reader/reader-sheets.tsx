@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { WordRef } from '@/domain/mushaf/layout';
 import type { AyahId } from '@/domain/quran/ayah';
+import type { PageNumber } from '@/domain/quran/page-number';
 import { AyahMenu } from './ayah-menu';
 import { GoToSheet } from './go-to-sheet';
 import { OptionsSheet } from './options-sheet';
@@ -10,7 +11,8 @@ import type { HideAndReveal } from './use-hide-and-reveal';
 import type { Reader } from './use-reader';
 
 export type OpenSheet =
-  | Readonly<{ kind: 'go-to' | 'options' }>
+  | Readonly<{ kind: 'go-to'; expected?: PageNumber }>
+  | Readonly<{ kind: 'options' }>
   | Readonly<{ kind: 'menu'; target: MenuTarget }>
   | Readonly<{ kind: 'tajweed'; word: WordRef }>;
 
@@ -30,7 +32,9 @@ export function ReaderSheets({ sheet, reader, hide, onZoom, onOpen }: Props): Re
   }
   switch (sheet.kind) {
     case 'go-to':
-      return <GoToSheet onGo={reader.jumpTo} onClose={close} />;
+      return (
+        <GoToSheet onGo={reader.jumpTo} onExpect={(expected) => onOpen({ kind: 'go-to', expected })} onClose={close} />
+      );
     case 'tajweed':
       return <TajweedSheet word={sheet.word} onClose={close} />;
     case 'menu':

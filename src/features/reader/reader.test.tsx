@@ -13,12 +13,21 @@ async function press(name, role = 'button') {
 }
 
 async function swipe(id, translationX) {
-  act(() => fireGestureHandler(getByGestureTestId(id), [{ state: State.BEGAN }, { state: State.ACTIVE }, { translationX }, { state: State.END, translationX }]));
+  act(() =>
+    fireGestureHandler(getByGestureTestId(id), [
+      { state: State.BEGAN },
+      { state: State.ACTIVE },
+      { translationX },
+      { state: State.END, translationX },
+    ]),
+  );
   await settle();
 }
 
 async function openMenu(key) {
-  fireEvent(await screen.findByTestId(`ayah-${key}`), 'accessibilityAction', { nativeEvent: { actionName: 'activate' } });
+  fireEvent(await screen.findByTestId(`ayah-${key}`), 'accessibilityAction', {
+    nativeEvent: { actionName: 'activate' },
+  });
   await settle();
 }
 
@@ -53,7 +62,9 @@ test('check 3: a bookmark on 2:255 is listed, swiped away and brought back', asy
 test('check 4: the translation view shows each ayah of page 1 above its translation', async () => {
   await reinstallApp('/page/1');
   await press('Translation', 'switch');
-  expect(await screen.findByTestId('translation-1:2')).toHaveTextContent(/praise is \[due\] to Allah, Lord of the worlds/);
+  expect(await screen.findByTestId('translation-1:2')).toHaveTextContent(
+    /praise is \[due\] to Allah, Lord of the worlds/,
+  );
   const order = screen.getAllByTestId(/^(ayah-1-|translation-1:)/).map(({ props }) => props.testID);
   expect(order).toEqual([1, 2, 3, 4, 5, 6, 7].flatMap((ayah) => [`ayah-1-${ayah}`, `translation-1:${ayah}`]));
 });
@@ -66,7 +77,7 @@ test('the first translation is that of the device’s language', async () => {
 
 test('a long press finds the ayah under the finger, which can be copied and shared', async () => {
   await reinstallApp('/page/604');
-  const { left, top } = (await screen.findByTestId('ayah-113-1')).parent.parent.props.style[1];
+  const { left, top } = (await screen.findByTestId('ayah-113-1')).props.style[1];
   const text = screen.getByTestId('ayah-113-1').props['aria-label'];
   const hold = async () => {
     act(() => fireGestureHandler(getByGestureTestId('page-hold'), [{ x: left + 30, y: top + 10 }]));

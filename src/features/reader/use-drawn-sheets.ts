@@ -1,26 +1,35 @@
 import { useEffect, useState } from 'react';
 
-const SLOTS = 3;
-const slotOf = (sheet: number): number => (sheet + SLOTS) % SLOTS;
+export type Slots = readonly (number | undefined)[];
+
+/** The sheet in view, its two neighbours, and one that the reader is about to jump to. */
+const EMPTY: Slots = [undefined, undefined, undefined, undefined];
+
+/** Each wanted sheet stays in its slot, or takes that of one no longer wanted. */
+function withSheets(slots: Slots, wanted: readonly number[]): Slots {
+  const missing = [...new Set(wanted)].filter((sheet) => !slots.includes(sheet));
+  if (missing.length === 0) return slots;
+  return slots.map((held) => (held !== undefined && wanted.includes(held) ? held : (missing.shift() ?? held)));
+}
 
 /**
- * The sheet on each of three canvases that are used over and over: the one in view and its neighbours. Neighbours
- * are drawn only after the turn has been shown, so a turn draws nothing.
+ * The sheets on a few canvases that are used over and over. Neighbours are drawn only after a turn has been shown,
+ * so the turn itself draws nothing.
  */
-export function useDrawnSheets(sheet: number, count: number, restMs: number): (number | undefined)[] {
-  const [centre, setCentre] = useState<number>();
+export function useDrawnSheets(sheet: number, expected: number | undefined, count: number, restMs: number): Slots {
+  const [slots, setSlots] = useState(() => withSheets(EMPTY, [sheet]));
+  if (!slots.includes(sheet)) setSlots(withSheets(slots, [sheet]));
+
   useEffect(() => {
+    const wanted = [sheet, sheet + 1, sheet - 1, expected ?? sheet].filter((each) => each >= 0 && each < count);
     let timer: ReturnType<typeof setTimeout>;
-    const frame = requestAnimationFrame(() => (timer = setTimeout(() => setCentre(sheet), restMs)));
+    const frame = requestAnimationFrame(
+      () => (timer = setTimeout(() => setSlots((now) => withSheets(now, wanted)), restMs)),
+    );
     return () => {
       cancelAnimationFrame(frame);
       clearTimeout(timer);
     };
-  }, [sheet, restMs]);
-
-  const slots = Array<number | undefined>(SLOTS).fill(undefined);
-  for (const drawn of centre === undefined ? [sheet] : [centre - 1, centre, centre + 1, sheet]) {
-    if (drawn >= 0 && drawn < count) slots[slotOf(drawn)] = drawn;
-  }
+  }, [sheet, expected, count, restMs]);
   return slots;
 }

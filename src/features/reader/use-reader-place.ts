@@ -3,7 +3,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { showAddress } from '@/device/address-bar';
 import type { AyahId } from '@/domain/quran/ayah';
 import { pageOf } from '@/domain/quran/pages';
-import { loadPage } from '@/services/mushaf';
+import { isPageLoaded, loadPage } from '@/services/mushaf';
 import { lessonPlaceAtom, readingPlaceAtom, saveReadingPlace } from '@/services/reading-place';
 import { store } from '@/services/store';
 import { relink, type ReaderLink } from './reader-link';
@@ -54,7 +54,8 @@ export function useReaderPlace(link: ReaderLink): ReaderPlace {
         show(ayah, isSought ? ayah : undefined);
         showAddress(relink(now.current.link, ayah).address);
       };
-      loadPage(pageOf(ayah)).then(go, go);
+      if (isPageLoaded(pageOf(ayah))) go();
+      else loadPage(pageOf(ayah)).then(go, go);
     },
     [show],
   );

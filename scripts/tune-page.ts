@@ -1,0 +1,34 @@
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { PAGES_PER_CHUNK } from '@/domain/mushaf/mushaf-data';
+
+const MUSHAF = 'assets/assets/content/mushaf';
+const SHARED_SCRIPT = /<script src="([^"]*\/__common-[^"]*)"[^>]*><\/script>/;
+
+/** A link to a page fetches what it takes to draw it while the app's code is still loading. */
+function preloader(folder: string): string {
+  const files = readdirSync(join(folder, MUSHAF));
+  const named = (name: string): string | undefined => files.find((file) => file.startsWith(`${name}.`));
+  const chunks = files.filter((file) => file.startsWith('pages')).map((_, chunk) => named(`pages${chunk}`));
+  return `<script>{
+  const page = /^\\/page\\/(\\d+)$/.exec(location.pathname)?.[1];
+  const chunk = ${JSON.stringify(chunks)}[Math.floor((page - 1) / ${PAGES_PER_CHUNK})];
+  for (const file of chunk ? [chunk, '${named('glyphs')}', '${named('hafs')}'] : []) {
+    document.head.append(Object.assign(document.createElement('link'), { rel: 'preload', as: 'fetch', crossOrigin: '', href: '/${MUSHAF}/' + file }));
+  }
+}</script>`;
+}
+
+/** Takes out of the exported `index.html` what the first page does not need. See `src/device/shared-code.ts`. */
+export function tunePage(folder: string): void {
+  const path = join(folder, 'index.html');
+  const html = readFileSync(path, 'utf8');
+  const shared = SHARED_SCRIPT.exec(html)?.[1];
+  if (!shared) throw new Error('The exported page has no shared chunk. Has Expo changed how it splits code?');
+  writeFileSync(
+    path,
+    html
+      .replace(SHARED_SCRIPT, '')
+      .replace('</head>', () => `<meta name="shared-code" content="${shared}">${preloader(folder)}</head>`),
+  );
+}

@@ -14,6 +14,7 @@ import { SearchField } from '@/ui/search-field';
 import { CollectionIntro } from './collection-intro';
 import { COLLECTION_LABELS } from './collection-labels';
 import { DuaList } from './dua-list';
+import { ItemCard } from './item-card';
 import { ItemList } from './item-list';
 import { NamesGrid } from './names-grid';
 import { RabbanaList } from './rabbana-list';
@@ -26,7 +27,11 @@ function listOf(collection: CollectionId, items: readonly CollectionItem[]): Rea
   if (collection === 'names') return <NamesGrid items={items} />;
   if (collection === 'dua') return <DuaList items={items} />;
   return (
-    <ItemList items={items} ListHeaderComponent={<CollectionIntro collection={collection} count={items.length} />} />
+    <ItemList
+      items={items}
+      renderCard={(item) => <ItemCard item={item} />}
+      ListHeaderComponent={<CollectionIntro collection={collection} count={items.length} />}
+    />
   );
 }
 

@@ -9,6 +9,7 @@ import { Card } from '@/ui/card';
 import { Text } from '@/ui/text';
 import { space, useTheme } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
+import { COLLECTION_LABELS } from './collection-labels';
 import { FavouriteButton } from './favourite-button';
 import { ItemActions } from './item-actions';
 import { ItemArabic } from './item-arabic';
@@ -22,12 +23,15 @@ type Props = Readonly<{
   counter?: ReactNode;
   /** A control that leads the row of actions. */
   action?: ReactNode;
+  /** Among items of several collections, each names its own. */
+  namesCollection?: boolean;
   isCurrent?: boolean;
   inWholeAyahs?: boolean;
   onPressArabic?: () => void;
 }>;
 
-export function ItemCard({ item, counter, action, isCurrent, inWholeAyahs, onPressArabic }: Props): ReactNode {
+export function ItemCard(props: Props): ReactNode {
+  const { item, counter, action, namesCollection, isCurrent, inWholeAyahs, onPressArabic } = props;
   const { t } = useLingui();
   const { colors } = useTheme();
   const times = useLocale().formatDigits(item.repeat);
@@ -43,7 +47,9 @@ export function ItemCard({ item, counter, action, isCurrent, inWholeAyahs, onPre
             {itemTitle(item)}
           </Text>
           <Text variant="caption" tone="muted">
-            {note ? `${repeat} · ${t(note)}` : repeat}
+            {[namesCollection && t(COLLECTION_LABELS[item.collection].title), repeat, note && t(note)]
+              .filter(Boolean)
+              .join(' · ')}
           </Text>
         </View>
         <FavouriteButton itemId={item.id} />

@@ -9,7 +9,7 @@ type Props = Pick<ListProps, 'ref' | 'extraData' | 'ListHeaderComponent' | 'List
   Readonly<{ items: readonly CollectionItem[]; renderCard?: (item: CollectionItem, index: number) => ReactNode }>;
 
 function plainCard(item: CollectionItem): ReactNode {
-  return item.collection === 'rabbana' ? <RabbanaCard item={item} /> : <ItemCard item={item} />;
+  return item.collection === 'rabbana' ? <RabbanaCard item={item} /> : <ItemCard item={item} namesCollection />;
 }
 
 export function ItemList({ items, renderCard = plainCard, ...list }: Props): ReactNode {

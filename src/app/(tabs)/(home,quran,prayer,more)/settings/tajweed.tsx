@@ -1,0 +1,1 @@
+export { TajweedScreen as default } from '@/features/tajweed/tajweed-screen';

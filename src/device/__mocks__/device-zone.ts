@@ -1,0 +1,1 @@
+export const deviceZone = jest.fn(() => 'Europe/London');

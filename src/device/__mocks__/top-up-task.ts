@@ -1,0 +1,1 @@
+export const topUpTask = { define: jest.fn(), setWanted: jest.fn(async () => {}) };

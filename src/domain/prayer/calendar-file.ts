@@ -1,0 +1,25 @@
+import { createEvents, type EventAttributes } from 'ics';
+import { isoDate, type Day } from './day';
+import { PRAYERS, type Prayer } from './prayers';
+import type { Timetable } from './timetable';
+
+const EVENT_MINUTES = 10;
+
+/** An iCalendar file with an alarm at each prayer. It does not name the place, since calendars are often synced. */
+export function calendarFile(timetable: Timetable, days: readonly Day[], name: (prayer: Prayer) => string): string {
+  const events = days.flatMap((day) =>
+    PRAYERS.map((prayer): EventAttributes => ({
+      // Importing a newer file updates these events, and adds no second set.
+      uid: `${isoDate(day)}-${prayer}@offline-quran-reader`,
+      title: name(prayer),
+      start: timetable.on(day).times[prayer],
+      startInputType: 'utc',
+      duration: { minutes: EVENT_MINUTES },
+      transp: 'TRANSPARENT',
+      alarms: [{ action: 'display', description: name(prayer), trigger: { minutes: 0, before: true } }],
+    })),
+  );
+  const { error, value } = createEvents(events, { productId: 'offline-quran-reader' });
+  if (!value) throw error;
+  return value;
+}

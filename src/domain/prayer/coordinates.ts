@@ -1,0 +1,62 @@
+import { toWesternDigits } from '../digits';
+import type { Point } from './place';
+
+export type Axis = keyof Point;
+export type CoordinateProblem = 'empty' | 'unreadable' | 'out-of-range' | 'wrong-axis';
+
+const AXES = { latitude: { limit: 90, letters: 'NS' }, longitude: { limit: 180, letters: 'EW' } } as const;
+const MAX_LENGTH = 80;
+
+const NUMBER = String.raw`(\d+(?:[.,]\d*)?|[.,]\d+)`;
+/** Degrees, then perhaps minutes and seconds, with a sign or a hemisphere on either side. */
+const ANGLE = new RegExp(`^([NSEW])? ?([+-])? ?${NUMBER} ?(?:° ?(?:${NUMBER} ?' ?(?:${NUMBER} ?")?)?)? ?([NSEW])?$`);
+
+function tidy(text: string): string {
+  return toWesternDigits(text)
+    .replace(/[º˚]/g, '°')
+    .replace(/[″”]|''|′′/g, '"')
+    .normalize('NFKC')
+    .replace(/[−‐‑‒–—]/g, '-')
+    .replace(/[′’]/g, "'")
+    .replace(/[٫۔]/g, '.')
+    .replace(/،/g, ',')
+    .replace(/؛/g, ';')
+    .replace(/[()\s]+/g, ' ')
+    .trim()
+    .toUpperCase();
+}
+
+export function parseCoordinate(text: string, axis: Axis): number | CoordinateProblem {
+  if (text.length > MAX_LENGTH) return 'unreadable';
+  if (tidy(text) === '') return 'empty';
+  const match = ANGLE.exec(tidy(text));
+  if (!match) return 'unreadable';
+  const [, before, sign, ...rest] = match;
+  const [degrees = 0, minutes = 0, seconds = 0] = rest.slice(0, 3).map((part) => Number(part?.replace(',', '.') ?? 0));
+  const letter = before ?? rest[3];
+  if ((before && rest[3]) || (letter && sign) || minutes >= 60 || seconds >= 60) return 'unreadable';
+  if (letter && !AXES[axis].letters.includes(letter)) return 'wrong-axis';
+  const size = degrees + minutes / 60 + seconds / 3600;
+  if (size > AXES[axis].limit) return 'out-of-range';
+  return size !== 0 && (sign === '-' || letter === 'S' || letter === 'W') ? -size : size;
+}
+
+/**
+ * The latitude and longitude of a pair such as `51.5074, -0.1278`, as texts whose range is still unchecked.
+ * Text that reads as one number, such as `51,5074`, or that can be split in two ways, is no pair.
+ */
+export function splitPair(text: string): Readonly<Record<Axis, string>> | undefined {
+  if (parseCoordinate(text, 'latitude') !== 'unreadable' || text.length > MAX_LENGTH) return undefined;
+  const tidied = tidy(text);
+  // The plainest separator that splits the text decides.
+  for (const separator of [/ ?[;/] ?|, /g, / ?, ?| /g]) {
+    const splits = [...tidied.matchAll(separator)]
+      .map(({ 0: gap, index }) => [tidied.slice(0, index), tidied.slice(index + gap.length)] as const)
+      .filter((halves) => halves.every((half) => ANGLE.test(half) && !/^,|[NSEW].*[NSEW]/.test(half)))
+      .filter(([first, second]) => /[NSEW]/.test(first) === /[NSEW]/.test(second));
+    if (splits.length !== 1) continue;
+    const [first, second] = splits[0]!;
+    return /[EW]/.test(first) ? { latitude: second, longitude: first } : { latitude: first, longitude: second };
+  }
+  return undefined;
+}

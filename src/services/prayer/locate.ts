@@ -1,0 +1,55 @@
+import { atom } from 'jotai';
+import { deviceZone } from '@/device/device-zone';
+import { location } from '@/device/location';
+import { describePoint } from '@/domain/prayer/cities';
+import { needsLocating, type Place, type Point } from '@/domain/prayer/place';
+import { store } from '../store';
+import { cityList } from './cities';
+import { getPlace, setPlace } from './place';
+
+export type Locating = 'idle' | 'searching' | 'denied' | 'failed';
+
+/** How the last attempt to locate the device went. */
+export const locatingAtom = atom<Locating>('idle');
+
+async function adopt({ latitude, longitude }: Point, before: Place | undefined): Promise<void> {
+  const near = describePoint(await cityList.load('cities'), { latitude, longitude });
+  // The user chose a place while the fix was on its way.
+  if (getPlace() !== before && !getPlace()?.located) return;
+  const [latest, zone] = [getPlace(), deviceZone()];
+  // A zone that the user set holds until a border is crossed or the device changes its own.
+  const keepsZone = latest?.located?.deviceZone === zone && latest.country === near.country;
+  const located = { at: Date.now(), deviceZone: zone };
+  setPlace({ latitude, longitude, ...near, timeZone: keepsZone ? latest.timeZone : zone, located });
+}
+
+async function attempt(mayAsk: boolean, recent?: Point): Promise<Locating> {
+  const before = getPlace();
+  const permission = await location.permission();
+  const isAllowed = permission === 'granted' || (mayAsk && permission === 'askable' && (await location.request()));
+  if (!isAllowed) return 'denied';
+  const point = (await location.current()) ?? recent;
+  if (!point) return 'failed';
+  await adopt(point, before);
+  return 'idle';
+}
+
+async function run(mayAsk: boolean, recent?: Point): Promise<Locating> {
+  if (store.get(locatingAtom) === 'searching') return 'searching';
+  store.set(locatingAtom, 'searching');
+  const outcome = await attempt(mayAsk, recent).catch((): Locating => 'failed');
+  store.set(locatingAtom, outcome);
+  return outcome;
+}
+
+/** Makes the place follow the device, asking for permission if need be. */
+export const locate = (): Promise<Locating> => run(true);
+
+/** Moves an automatic place after six hours, a journey or a change of zone. Never asks for permission. */
+export async function refreshPlace(): Promise<void> {
+  const place = getPlace();
+  if (!place?.located) return;
+  const isAllowed = (await location.permission()) === 'granted';
+  const recent = isAllowed ? await location.lastKnown(Math.max(Date.now() - place.located.at, 0)) : undefined;
+  if (getPlace() === place && needsLocating(place, Date.now(), deviceZone(), recent)) await run(false, recent);
+}

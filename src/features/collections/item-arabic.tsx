@@ -14,12 +14,14 @@ type Props = Readonly<{
 
 export function ItemArabic({ item, inWholeAyahs }: Props): ReactNode {
   const size = useAtomValue(arabicSizeAtom);
+  // Amiri's stacked marks rise above its line.
+  const headroom = { paddingTop: size * 0.2 };
   return (
     <View>
       {item.arabic.map((passage, index) => {
         if (typeof passage === 'string') {
           return (
-            <Text key={index} script="arabic" tone="quranInk" size={size} allowFontScaling={false}>
+            <Text key={index} script="arabic" tone="quranInk" size={size} allowFontScaling={false} style={headroom}>
               {passage}
             </Text>
           );

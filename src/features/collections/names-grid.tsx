@@ -27,7 +27,14 @@ function NameTile({ name, onPress }: Readonly<{ name: CollectionItem; onPress: (
           {useLocale().formatDigits(name.order)}
         </Text>
       </Star>
-      <Text script="arabic" tone="accent" align="center" size={size} allowFontScaling={false}>
+      <Text
+        script="arabic"
+        tone="accent"
+        align="center"
+        size={size}
+        allowFontScaling={false}
+        style={{ paddingTop: size * 0.2 }}
+      >
         {arabicText(name)}
       </Text>
       <Text variant="label" language="en" align="center">

@@ -60,7 +60,9 @@ test('the phone’s painter draws what the web’s does, and one lost fatha woul
       .getByTestId(`mushaf-page-${number}`)
       .locator('canvas')
       .evaluate((canvas) => {
-        const { data } = canvas.getContext('2d').getImageData(0, 0, canvas.width, canvas.height);
+        const copy = new OffscreenCanvas(canvas.width, canvas.height).getContext('2d');
+        copy.drawImage(canvas, 0, 0);
+        const { data } = copy.getImageData(0, 0, canvas.width, canvas.height);
         return {
           width: canvas.width,
           height: canvas.height,

@@ -22,6 +22,8 @@ export const inkOn = (page, number) =>
     .getByTestId(`mushaf-page-${number}`)
     .locator('canvas')
     .evaluate((canvas) => {
-      const { data } = canvas.getContext('2d').getImageData(0, 0, canvas.width, canvas.height);
+      const copy = new OffscreenCanvas(canvas.width, canvas.height).getContext('2d');
+      copy.drawImage(canvas, 0, 0);
+      const { data } = copy.getImageData(0, 0, canvas.width, canvas.height);
       return data.filter((value, index) => index % 4 === 3 && value > 128).length / (data.length / 4);
     });

@@ -14,6 +14,8 @@ type Stamp = Readonly<{ bitmap: ImageBitmap; left: number; top: number }>;
 const [LEAST_STAMPED, MOST_STAMPED] = [40, 128];
 const MOST_STAMP_SETS = 24;
 const stampSets = new Map<string, Map<number, Stamp>>();
+/** Making the copies costs more than they save on one page, so the very first is filled directly. */
+let hasPainted = false;
 let scratch: OffscreenCanvasRenderingContext2D | undefined;
 
 function stampsFor(key: string): Map<number, Stamp> {
@@ -35,13 +37,20 @@ function makeStamp(outline: Outline, unit: number, color: string): Stamp {
   return { bitmap: scratch.canvas.transferToImageBitmap(), left, top };
 }
 
-function paintRun(context: CanvasRenderingContext2D, outlines: Outlines, run: GlyphRun, scale: number): void {
+function paintRun(context: OffscreenCanvasRenderingContext2D, outlines: Outlines, run: GlyphRun, scale: number): void {
   const { em, scaleX, color, glyphs, xs, ys } = run;
   const [size, unit] = [em * scale, (em * scale) / UNITS_PER_EM];
-  if (size < LEAST_STAMPED || size > MOST_STAMPED) {
+  if (!hasPainted || size < LEAST_STAMPED || size > MOST_STAMPED) {
     context.fillStyle = color;
     glyphs.forEach((glyph, index) => {
-      context.setTransform(unit * scaleX, 0, 0, -unit, xs[index]! * scale, Math.round(ys[index]! * scale));
+      context.setTransform(
+        unit * scaleX,
+        0,
+        0,
+        -unit,
+        size < LEAST_STAMPED ? xs[index]! * scale : Math.round(xs[index]! * scale),
+        Math.round(ys[index]! * scale),
+      );
       context.fill(outlines(glyph).path);
     });
     return;
@@ -56,14 +65,13 @@ function paintRun(context: CanvasRenderingContext2D, outlines: Outlines, run: Gl
   });
 }
 
-/** Paints on a browser's canvas, at `scale` pixels to the dp. */
+/** Paints on a clear canvas, at `scale` pixels to the dp. */
 export function paintCanvas(
-  context: CanvasRenderingContext2D,
+  context: OffscreenCanvasRenderingContext2D,
   outlines: Outlines,
   drawing: Drawing,
   scale: number,
 ): void {
-  context.clearRect(0, 0, context.canvas.width, context.canvas.height);
   context.scale(scale, scale);
   for (const { path, color, strokeWidth } of drawing.shapes) {
     Object.assign(context, { fillStyle: color, strokeStyle: color, lineWidth: strokeWidth ?? 1 });
@@ -83,4 +91,5 @@ export function paintCanvas(
     paintRun(context, outlines, run, scale);
     context.restore();
   }
+  hasPainted = true;
 }

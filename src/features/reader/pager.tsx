@@ -17,6 +17,7 @@ import { useShortcuts } from '@/parts/use-shortcuts';
 import { loadPage } from '@/services/mushaf';
 import { Directed } from '@/ui/directed';
 import { useReducedMotion } from '@/ui/use-reduced-motion';
+import { afterPaint } from './after-paint';
 import { PageGestures } from './page-gestures';
 import { GLIDE_MS, PageMotion } from './page-motion';
 import type { ReadingAids } from './reading-aids';
@@ -38,6 +39,14 @@ type Props = Readonly<{
 
 const DOUBLE_TAP_ZOOM = 2;
 const PAGES_READ_AHEAD = 4;
+const REST_MS = 30;
+
+function readAround(page: PageNumber): void {
+  for (const near of [page - PAGES_READ_AHEAD, page + PAGES_READ_AHEAD].map(toPageNumber)) {
+    // A page that fails to load says so when it is shown.
+    if (near) loadPage(near).catch(() => {});
+  }
+}
 
 export function Pager({ page, expected, arrangement, aids, onTurn, onTap, ref }: Props): ReactNode {
   const { room, pagesPerSheet } = arrangement;
@@ -49,18 +58,18 @@ export function Pager({ page, expected, arrangement, aids, onTurn, onTap, ref }:
   const [sheet, count] = [sheetOf(page, arrangement), PAGE_COUNT / pagesPerSheet];
   const [swipedTo, setSwipedTo] = useState<number>();
   const wasSwiped = glides && swipedTo === sheet;
-  const slots = useDrawnSheets(sheet, expected && sheetOf(expected, arrangement), count, wasSwiped ? GLIDE_MS : 30);
+  const slots = useDrawnSheets(
+    sheet,
+    expected && sheetOf(expected, arrangement),
+    count,
+    wasSwiped ? GLIDE_MS : REST_MS,
+  );
   const dragAxis = useRef<'turn' | 'pan'>(undefined);
 
   useLayoutEffect(() => motion.slideTo(sheet * room.width, wasSwiped), [motion, sheet, room.width, wasSwiped]);
   // A new page is read from its top right corner.
   useLayoutEffect(() => motion.panBy({ x: -Infinity, y: Infinity }, arrangement), [motion, sheet, arrangement]);
-  useEffect(() => {
-    for (const ahead of [page - PAGES_READ_AHEAD, page + PAGES_READ_AHEAD].map(toPageNumber)) {
-      // A page that fails to load says so when it is shown.
-      if (ahead) loadPage(ahead).catch(() => {});
-    }
-  }, [page]);
+  useEffect(() => afterPaint(() => readAround(page), REST_MS), [page]);
 
   function zoomTo(zoom: number, focus: Point): void {
     motion.zoomTo(zoom, focus, arrangement, glides);

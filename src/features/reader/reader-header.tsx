@@ -4,7 +4,7 @@ import Search from 'lucide-react-native/icons/search';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ayahRef, type AyahId, type SurahNumber } from '@/domain/quran/ayah';
+import { ayahRef, type AyahRange, type SurahNumber } from '@/domain/quran/ayah';
 import { hasSajdah, hizbMarkIn, juzOf } from '@/domain/quran/divisions';
 import { pageOf } from '@/domain/quran/pages';
 import { useLocale } from '@/services/locale';
@@ -27,12 +27,10 @@ const Actions = memo(function Actions({ onOptions }: Readonly<{ onOptions: () =>
   );
 });
 
+type Props = AyahRange & Readonly<{ onOptions: () => void }>;
+
 /** `first` and `last` are the ayahs in view. */
-export function ReaderHeader({
-  first,
-  last,
-  onOptions,
-}: Readonly<{ first: AyahId; last: AyahId; onOptions: () => void }>): ReactNode {
+export const ReaderHeader = memo(function ReaderHeader({ first, last, onOptions }: Props): ReactNode {
   const { t } = useLingui();
   const { formatDigits, direction } = useLocale();
   const span = (from: number, to: number): string => formatDigits(from === to ? from : `${from}–${to}`);
@@ -72,6 +70,6 @@ export function ReaderHeader({
       <Actions onOptions={onOptions} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ header: { flexDirection: 'row', alignItems: 'center' }, titles: { flex: 1 } });

@@ -14,6 +14,7 @@ import { BadLink } from '@/ui/bad-link';
 import { lazyPart } from '@/ui/lazy-part';
 import { TOUCH_SIZE, useTheme } from '@/ui/theme';
 import { useStableCallback } from '@/ui/use-stable-callback';
+import { useAfterPaint } from './after-paint';
 import { Pager, type PagerControls } from './pager';
 import { ReaderHeader } from './reader-header';
 import { parseReaderLink, type ReaderLink, type ReaderParams } from './reader-link';
@@ -95,7 +96,8 @@ function OpenReader({ link, Foot }: Readonly<{ link: ReaderLink; Foot: Props['Fo
     p: actions.play,
   });
 
-  const inHeader = view === 'page' ? onSheet : { first: ayah, last: ayah };
+  const { first, last } = view === 'page' ? onSheet : { first: ayah, last: ayah };
+  const inHeader = useAfterPaint(useMemo(() => ({ first, last }), [first, last]));
   return (
     <View role="main" style={[styles.fill, padding, { backgroundColor: colors.page }]}>
       <ReaderHeader {...inHeader} onOptions={openOptions} />

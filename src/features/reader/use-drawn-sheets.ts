@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { afterPaint } from './after-paint';
 
 export type Slots = readonly (number | undefined)[];
 
@@ -22,14 +23,7 @@ export function useDrawnSheets(sheet: number, expected: number | undefined, coun
 
   useEffect(() => {
     const wanted = [sheet, sheet + 1, sheet - 1, expected ?? sheet].filter((each) => each >= 0 && each < count);
-    let timer: ReturnType<typeof setTimeout>;
-    const frame = requestAnimationFrame(
-      () => (timer = setTimeout(() => setSlots((now) => withSheets(now, wanted)), restMs)),
-    );
-    return () => {
-      cancelAnimationFrame(frame);
-      clearTimeout(timer);
-    };
+    return afterPaint(() => setSlots((now) => withSheets(now, wanted)), restMs);
   }, [sheet, expected, count, restMs]);
   return slots;
 }

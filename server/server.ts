@@ -5,10 +5,14 @@ import send from 'send';
 
 export type Folders = Readonly<{ app: string; audio: string }>;
 
+type SendError = Readonly<{ status: number; headers?: Record<string, string> }>;
+
 const AUDIO = '/audio/';
 /** These files carry a digest of their contents in their names. */
 const NEVER_CHANGES = /^\/(_expo\/static|assets)\//;
-const NAMES_A_FILE = /\.\w+$/;
+const NAMES_A_FILE = /\.[a-z]\w*$/i;
+/** Larger reads than Node's 64 KB serve recordings faster, at this much memory for each client. */
+const READ_BYTES = 256 * 1024;
 
 const compress = compression({ level: 4 }) as unknown as (
   request: IncomingMessage,
@@ -29,7 +33,15 @@ function serveApp(request: IncomingMessage, response: ServerResponse, path: stri
 function serveAudio(request: IncomingMessage, response: ServerResponse, path: string, root: string): void {
   response.setHeader('Access-Control-Allow-Origin', '*');
   response.setHeader('Access-Control-Expose-Headers', 'Content-Range, Accept-Ranges, ETag');
-  send(request, path.slice(AUDIO.length - 1), { root, index: false }).pipe(response);
+  const options = { root, index: false, highWaterMark: READ_BYTES };
+  send(request, path.slice(AUDIO.length - 1), options)
+    .on('directory', () => response.writeHead(404).end())
+    // `send`'s own error page drops the headers above, and a browser would then report a 404 as a network error.
+    .on('error', ({ status, headers }: SendError) => {
+      if (response.headersSent) response.destroy();
+      else response.writeHead(status, { ...headers, 'Content-Length': 0 }).end();
+    })
+    .pipe(response);
 }
 
 /** Read-only: `send` keeps every request inside its folder, and hides files whose names start with a dot. */

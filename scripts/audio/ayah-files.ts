@@ -7,10 +7,14 @@ import { parseMp3, type Mp3 } from './mp3';
 import { writeWhole } from './write-whole';
 
 /** `source` is a URL or a folder, laid out as `<folder>/SSSAAA.mp3`. */
-export type Importing = Readonly<{ source: string; library: string; retryWaitsMs?: readonly number[] }>;
+export type Importing = Readonly<{
+  source: string;
+  library: string;
+  retryWaitsMs?: readonly number[];
+  timeoutMs?: number;
+}>;
 
 const REQUESTS_AT_ONCE = 4;
-const REQUEST_TIMEOUT_MS = 60_000;
 const PROBE_TIMEOUT_MS = 4000;
 
 const isUrl = (source: string): boolean => /^https?:\/\//.test(source);
@@ -33,10 +37,11 @@ export async function canReach(source: string): Promise<boolean> {
   return fetch(source, { method: 'HEAD', signal: AbortSignal.timeout(PROBE_TIMEOUT_MS) }).then(Boolean, () => false);
 }
 
-class Missing extends Error {}
+/** The source answers, and does not have the file. */
+export class Missing extends Error {}
 
-async function download({ source, library }: Importing, name: string): Promise<Mp3> {
-  const response = await fetch(locate(source, name), { signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS) });
+async function download({ source, library, timeoutMs = 120_000 }: Importing, name: string): Promise<Mp3> {
+  const response = await fetch(locate(source, name), { signal: AbortSignal.timeout(timeoutMs) });
   const file = new Uint8Array(await response.arrayBuffer());
   if (response.status === 404) throw new Missing('not at the source');
   if (!response.ok) throw new Error(`the source answered ${response.status}`);
@@ -76,7 +81,9 @@ export async function readAyahs(
       const name = fileName(folder, ayah);
       await read(importing, name).then(
         (mp3) => void (parts[index] = mp3),
-        (error: Error) => void (failure ??= new Error(`${name}: ${error.message}`)),
+        (error: Error) => {
+          failure ??= new (error instanceof Missing ? Missing : Error)(`${name}: ${error.message}`);
+        },
       );
       onRead();
     }

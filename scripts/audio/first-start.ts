@@ -1,46 +1,61 @@
 import { RECITERS } from '@/domain/audio/reciters';
 import { SURAHS } from '@/domain/quran/surah';
 import { settings } from '../settings';
-import { canReach, type Importing } from './ayah-files';
+import { canReach, Missing, type Importing } from './ayah-files';
 import { importRabbanas, readRabbanaIndex } from './import-rabbanas';
 import { importSurah, readCatalogue } from './import-surah';
 
 const FIRST_SURAHS = SURAHS.filter(({ number }) => number === 1 || number >= 112);
 
-const importing: Importing = { source: settings.recitationSource, library: settings.audioLibrary, retryWaitsMs: [500] };
+const FROM_SETTINGS: Importing = {
+  source: settings.recitationSource,
+  library: settings.audioLibrary,
+  retryWaitsMs: [500],
+  timeoutMs: 15_000,
+};
 
-let reaching: Promise<boolean> | undefined;
-
-function isSourceThere(): Promise<boolean> {
-  return (reaching ??= canReach(importing.source).then((isThere) => {
-    if (!isThere) {
-      console.warn(`${importing.source} cannot be reached, so no recitation was fetched.`);
-      console.warn('Later, start again for the Rabbanas, and run `npm run audio -- alafasy` for a whole reciter.');
-    }
-    return isThere;
-  }));
+/** A source that is out of reach or out of order never keeps the app from starting. */
+async function tryFetching({ source }: Importing, work: () => Promise<void>): Promise<void> {
+  try {
+    if (!(await canReach(source))) throw new Error('it cannot be reached');
+    await work();
+  } catch (error) {
+    console.warn(`Recitation could not be fetched from ${source}: ${(error as Error).message}.`);
+    console.warn('Later, start again for the Rabbanas, and run `npm run audio -- alafasy` for a whole reciter.');
+  }
 }
 
-/** Says whether the library now has the Rabbana audio. */
-export async function fetchRabbanas(): Promise<boolean> {
-  if (readRabbanaIndex(importing.library)) return true;
-  if (!(await isSourceThere())) return false;
+async function addRabbanas(importing: Importing): Promise<void> {
   console.log('Fetching the Rabbana audio…');
-  const isImported = await importRabbanas(importing);
-  if (!isImported) console.warn('The source has no reciter with all the Rabbana ayahs.');
-  return isImported;
+  if (!(await importRabbanas(importing))) console.warn('The source has no reciter with all the Rabbana ayahs.');
 }
 
-/** Gives an empty library a few short surahs of each reciter that the source has. */
-export async function fetchFirstRecitations(): Promise<void> {
-  await fetchRabbanas();
-  if (readCatalogue(importing.library).length > 0 || !(await isSourceThere())) return;
+async function addFirstSurahs(importing: Importing): Promise<void> {
+  const lacking = [];
   for (const reciter of RECITERS) {
     try {
       for (const surah of FIRST_SURAHS) await importSurah(importing, reciter, surah);
       console.log(`Added surahs 1 and 112-114 of ${reciter.id}.`);
     } catch (error) {
-      console.log(`Left out ${reciter.id} (${(error as Error).message}).`);
+      if (!(error instanceof Missing)) throw error;
+      lacking.push(reciter.id);
     }
   }
+  if (lacking.length > 0) console.log(`The source lacks those surahs for ${lacking.join(', ')}.`);
+}
+
+/** Says whether the library now has the Rabbana audio. */
+export async function fetchRabbanas(importing = FROM_SETTINGS): Promise<boolean> {
+  if (!readRabbanaIndex(importing.library)) await tryFetching(importing, () => addRabbanas(importing));
+  return !!readRabbanaIndex(importing.library);
+}
+
+/** Gives an empty library the Rabbana audio, and a few short surahs of each reciter that the source has. */
+export async function fetchFirstRecitations(importing = FROM_SETTINGS): Promise<void> {
+  const [hasRabbanas, hasSurahs] = [!!readRabbanaIndex(importing.library), readCatalogue(importing.library).length > 0];
+  if (hasRabbanas && hasSurahs) return;
+  await tryFetching(importing, async () => {
+    if (!hasRabbanas) await addRabbanas(importing);
+    if (!hasSurahs) await addFirstSurahs(importing);
+  });
 }

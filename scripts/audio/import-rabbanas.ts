@@ -4,7 +4,7 @@ import { RABBANA_FOLDER, type RabbanaIndex } from '@/domain/audio/catalogue';
 import { RECITERS } from '@/domain/audio/reciters';
 import { RABBANA_RANGES, type RabbanaRange } from '../../pipeline/collections/rabbana-ranges';
 import { quranSource } from '../../pipeline/quran/source';
-import { forgetFetched, readAyahs, type Importing } from './ayah-files';
+import { forgetFetched, Missing, readAyahs, type Importing } from './ayah-files';
 import { cut } from './cut';
 import { joinParts } from './join';
 import { decode, durationMs, encode, type Mp3 } from './mp3';
@@ -41,7 +41,10 @@ async function trimmed(
 export async function importRabbanas(importing: Importing): Promise<boolean> {
   const ayahs = [...new Set(RABBANA_RANGES.flatMap((range) => range.ayahs))];
   for (const { id, sourceFolder: folder } of RECITERS) {
-    const files = await readAyahs(importing, folder, ayahs).catch(() => undefined);
+    const files = await readAyahs(importing, folder, ayahs).catch((error: unknown) => {
+      // A passing fault must not settle the build on a lesser choice.
+      if (!(error instanceof Missing)) throw error;
+    });
     if (!files) continue;
     const clips = [];
     for (const [index, range] of RABBANA_RANGES.entries()) {

@@ -3,9 +3,12 @@ import { CATALOGUE_PATH, surahPath, timingsPath } from '@/domain/audio/catalogue
 import { findReciter } from '@/domain/audio/reciters';
 import { ayahsIn } from '@/domain/quran/ayah';
 import { surah } from '@/domain/quran/surah';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { settle } from './render-app';
 
 export const BASMALA_MS = 3000;
 export const AYAH_MS = 5000;
+const STATUS_MS = 50;
 
 /** A library by path, for surahs by reciter, such as `{ ghamdi: [1, 112] }`. The recordings are text, not sound. */
 export function fakeLibrary(surahsByReciter, sizeOf = (_surahId) => 200_000) {
@@ -35,4 +38,31 @@ export function serveRecitation(surahsByReciter, sizeOf?) {
   disk.files.clear();
   disk.freeBytes = 10e9;
   require('@/device/network').setConnection('unmetered');
+}
+
+/** Plays on in the fake player, a status at a time as a phone would, and gives each stretch of the files heard. */
+export async function listenFor(ms: number) {
+  const { report, sound } = require('@/device/audio-player');
+  const heard = [];
+  let last;
+  await act(async () => {
+    for (let played = 0; played < ms && sound.isPlaying; played += STATUS_MS) {
+      const { opensWithBasmala, ayahCount, number } = surah(Number(/(\d+)\.mp3$/.exec(sound.uri)[1]));
+      const openingMs = opensWithBasmala ? BASMALA_MS : 0;
+      const ayah = Math.floor((sound.positionMs - openingMs) / AYAH_MS) + 1;
+      const name = sound.isMuted ? 'silence' : ayah < 1 ? 'basmala' : `${number}:${ayah}`;
+      if (name !== last?.name || sound.positionMs < last.positionMs) heard.push(name);
+      last = { name, positionMs: sound.positionMs };
+      const positionMs = sound.positionMs + STATUS_MS;
+      const hasEnded = positionMs >= openingMs + ayahCount * AYAH_MS;
+      report({ positionMs, hasEnded, isPlaying: !hasEnded });
+      await jest.requireActual('node:timers/promises').setImmediate();
+    }
+  });
+  return heard;
+}
+
+export async function press(name: string | RegExp, role = 'button') {
+  fireEvent.press(screen.getAllByRole(role, { name }).at(-1));
+  await settle();
 }

@@ -18,10 +18,11 @@ let isWanted = false;
 function report(status: AudioStatus): void {
   if (onLoad) return onLoad(status);
   const seconds = player && Date.now() - soughtAt < STALE_FOR_MS ? player.currentTime : status.currentTime;
+  // Each platform has its own word for waiting for data, which neither always counts as playing.
+  const isWaiting = status.playbackState === 'buffering' || status.timeControlStatus === 'waitingToPlayAtSpecifiedRate';
   listener({
     positionMs: seconds * 1000,
-    // iOS does not count buffering as playing.
-    isPlaying: status.playing || (isWanted && status.timeControlStatus === 'waitingToPlayAtSpecifiedRate'),
+    isPlaying: status.playing || (isWanted && isWaiting),
     hasEnded: status.didJustFinish,
     hasFailed: !!status.error,
   });
@@ -48,7 +49,8 @@ export const audioPlayer = {
   },
   /** Resolves, paused, once the file can be sought in. */
   load: async (uri: string, nowPlaying: NowPlaying): Promise<void> => {
-    if (!player) await create(nowPlaying);
+    if (player) player.updateLockScreenMetadata(nowPlaying);
+    else await create(nowPlaying);
     const loading = player!;
     await new Promise<void>((loaded, failed) => {
       onLoad = ({ error }) => {
@@ -60,7 +62,6 @@ export const audioPlayer = {
       };
       loading.pause();
       loading.replace({ uri });
-      loading.updateLockScreenMetadata(nowPlaying);
     });
   },
   seek: async (ms: number): Promise<void> => {

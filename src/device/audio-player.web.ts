@@ -37,5 +37,6 @@ export const audioPlayer: typeof native = {
   close: () => {
     media.removeAttribute('src');
     media.load();
+    if ('mediaSession' in navigator) navigator.mediaSession.metadata = null;
   },
 };

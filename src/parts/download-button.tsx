@@ -29,6 +29,7 @@ export function DownloadButton({ reciterId, surahId }: Props): ReactNode {
   const recording = findRecording(reciter, surahId);
   const size = formatSize(recording?.sizeBytes ?? 0);
   const isOffered = recording && !isPending(file) && file?.state !== 'downloaded';
+  if (!file && !recording) return null;
   return (
     <View style={styles.row}>
       {file && (
@@ -43,7 +44,13 @@ export function DownloadButton({ reciterId, surahId }: Props): ReactNode {
         <IconButton icon={X} label={t`Cancel the download`} onPress={() => cancelDownloads([file])} />
       )}
       {isOffered && (
-        <Button kind="secondary" icon={Download} label={t`Download (${size})`} onPress={() => request([surahId])} />
+        <Button
+          kind="secondary"
+          icon={Download}
+          label={t`Download (${size})`}
+          style={styles.grow}
+          onPress={() => request([surahId])}
+        />
       )}
       {question}
     </View>
@@ -52,5 +59,6 @@ export function DownloadButton({ reciterId, surahId }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm, flexShrink: 1 },
+  grow: { flexGrow: 1 },
   state: { flexGrow: 1, flexBasis: 120, gap: space.xs },
 });

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
-import { ayahsIn, type AyahId } from '../quran/ayah';
+import type { AyahId } from '../quran/ayah';
 import { ayahIdSchema } from '../quran/schemas';
-import { opensWithBasmala, type Step } from './sequence';
+import { arrivingAt, type Step } from './sequence';
 
 export const MOST_DRILL_AYAHS = 300;
 export const MOST_REPEATS = 20;
@@ -26,42 +26,39 @@ export const drillSchema = v.pipe(
 
 export type Drill = v.InferOutput<typeof drillSchema>;
 
-export type DrillStep = Step & Readonly<{ /** From 1. */ repeat: number }>;
+export type DrillPlace = Readonly<{
+  drill: Drill;
+  step: Step;
+  /** The ayah being learnt. When building up, each repeat runs from the range's first ayah to this one. */
+  newest: AyahId;
+  /** These two count from 1. */
+  repeat: number;
+  round: number;
+}>;
 
-/** One round of a drill. A basmala comes once in it, before its surah's first ayah is first heard. */
-export function roundOf(drill: Drill): DrillStep[] {
-  const ayahs = ayahsIn(drill);
-  const steps: DrillStep[] = [];
-  ayahs.forEach((newest, index) => {
-    const run: AyahId[] = drill.buildsUp ? ayahs.slice(0, index + 1) : [newest];
-    for (let repeat = 1; repeat <= drill.repeats; repeat++) {
-      for (const ayah of run) {
-        if (ayah === newest && repeat === 1 && opensWithBasmala(ayah)) steps.push({ ayah, part: 'basmala', repeat });
-        steps.push({ ayah, part: 'ayah', repeat });
-        if (drill.pauseFactor > 0) steps.push({ ayah, part: 'echo', repeat });
-      }
-    }
-  });
-  return steps;
+/** The start of the work on an ayah. A basmala is heard on coming to its surah, and not on going back to repeat. */
+function learning(drill: Drill, newest: AyahId, round: number): DrillPlace {
+  const ayah = drill.buildsUp ? drill.first : newest;
+  const isRepeated = ayah < newest || (round > 1 && drill.first === drill.last);
+  return { drill, newest, round, repeat: 1, step: isRepeated ? { ayah, part: 'ayah' } : arrivingAt(ayah) };
 }
 
-export type DrillPlace = Readonly<{ drill: Drill; steps: readonly DrillStep[]; index: number; round: number }>;
+export const startOf = (drill: Drill): DrillPlace => learning(drill, drill.first, 1);
 
-export const startOf = (drill: Drill): DrillPlace => ({ drill, steps: roundOf(drill), index: 0, round: 1 });
+/** Where the work on the next or the previous ayah starts. Undefined before the drill and after it. */
+export function placeOfNeighbour({ drill, newest, round }: DrillPlace, direction: 1 | -1): DrillPlace | undefined {
+  const ayah = (newest + direction) as AyahId;
+  if (ayah > drill.last) return round === drill.rounds ? undefined : learning(drill, drill.first, round + 1);
+  if (ayah < drill.first) return round === 1 ? undefined : learning(drill, drill.last, round - 1);
+  return learning(drill, ayah, round);
+}
 
 /** Undefined when the drill is over. */
 export function placeAfter(place: DrillPlace): DrillPlace | undefined {
-  if (place.index + 1 < place.steps.length) return { ...place, index: place.index + 1 };
-  return place.round === place.drill.rounds ? undefined : { ...place, index: 0, round: place.round + 1 };
-}
-
-/** Where the next or the previous ayah begins. */
-export function placeOfNeighbour(place: DrillPlace, direction: 1 | -1): DrillPlace | undefined {
-  const { steps } = place;
-  const ayahAt = (index: number): AyahId | undefined => steps[index]?.ayah;
-  let index = place.index;
-  while (ayahAt(index) === ayahAt(place.index)) index += direction;
-  if (index >= steps.length) return placeAfter({ ...place, index });
-  while (index > 0 && ayahAt(index - 1) === ayahAt(index)) index--;
-  return { ...place, index: Math.max(0, index) };
+  const { drill, step, newest, repeat } = place;
+  if (step.part === 'basmala') return { ...place, step: { ...step, part: 'ayah' } };
+  if (step.part === 'ayah' && drill.pauseFactor > 0) return { ...place, step: { ...step, part: 'echo' } };
+  if (step.ayah < newest) return { ...place, step: arrivingAt((step.ayah + 1) as AyahId) };
+  if (repeat === drill.repeats) return placeOfNeighbour(place, 1);
+  return { ...place, repeat: repeat + 1, step: { ayah: drill.buildsUp ? drill.first : newest, part: 'ayah' } };
 }

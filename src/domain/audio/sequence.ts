@@ -10,7 +10,7 @@ export type Step = Readonly<{ ayah: AyahId; part: 'basmala' | 'ayah' | 'echo' }>
 
 export const surahOf = (ayah: AyahId): Surah => surah(ayahRef(ayah).surah);
 
-export function opensWithBasmala(ayah: AyahId): boolean {
+function opensWithBasmala(ayah: AyahId): boolean {
   return surahOf(ayah).first === ayah && surahOf(ayah).opensWithBasmala;
 }
 

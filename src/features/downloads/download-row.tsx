@@ -3,7 +3,7 @@ import Download from 'lucide-react-native/icons/download';
 import Play from 'lucide-react-native/icons/play';
 import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
-import { memo, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { findRecording, type ListedReciter } from '@/domain/audio/catalogue';
 import { isDownloaded, isPending } from '@/domain/audio/download';
@@ -12,7 +12,7 @@ import { NumberStar } from '@/parts/number-star';
 import { useAudioFile } from '@/parts/use-audio-file';
 import type { RequestDownload } from '@/parts/use-download-request';
 import { formatSize } from '@/services/audio/download-wording';
-import { cancelDownloads, deleteDownloads } from '@/services/audio/downloads';
+import { cancelDownloads } from '@/services/audio/downloads';
 import { chosenReciterIdAtom } from '@/services/audio/reciters';
 import { playFrom } from '@/services/player/controls';
 import { surahName } from '@/services/quran-names';
@@ -22,12 +22,14 @@ import { IconButton } from '@/ui/icon-button';
 import { ProgressBar } from '@/ui/progress-bar';
 import { Row } from '@/ui/row';
 import { space } from '@/ui/theme';
+import { DeleteDialog } from './delete-dialog';
 
 type Props = Readonly<{ reciter: ListedReciter; surah: Surah; request: RequestDownload }>;
 
 export const DownloadRow = memo(function DownloadRow({ reciter, surah, request }: Props): ReactNode {
   const { t } = useLingui();
   const { file, state } = useAudioFile(reciter.id, surah.number);
+  const [isDeleting, setDeleting] = useState(false);
   const sizeBytes = (file ?? findRecording(reciter, surah.number))?.sizeBytes;
   const name = surahName(surah.number);
 
@@ -37,7 +39,7 @@ export const DownloadRow = memo(function DownloadRow({ reciter, surah, request }
   }
   const action =
     file && isDownloaded(file)
-      ? { icon: Trash, label: t`Delete ${name}`, onPress: () => void deleteDownloads([file]) }
+      ? { icon: Trash, label: t`Delete ${name}`, onPress: () => setDeleting(true) }
       : file && isPending(file)
         ? { icon: X, label: t`Cancel downloading ${name}`, onPress: () => cancelDownloads([file]) }
         : {
@@ -72,6 +74,9 @@ export const DownloadRow = memo(function DownloadRow({ reciter, surah, request }
           )
         }
       />
+      {file && isDeleting && (
+        <DeleteDialog title={t`Delete the recording of ${name}?`} files={[file]} onClose={() => setDeleting(false)} />
+      )}
       {file?.state === 'downloading' && (
         <View style={styles.progress}>
           <ProgressBar label={name} progress={file.progress ?? 0} />

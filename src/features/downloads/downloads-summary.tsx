@@ -5,67 +5,49 @@ import Download from 'lucide-react-native/icons/download';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ListedReciter } from '@/domain/audio/catalogue';
-import { isDownloaded, isPending, mayRunOn, surahsOfJuz, totalBytes } from '@/domain/audio/download';
-import { JUZ_COUNT } from '@/domain/quran/divisions';
+import { isDownloaded, isPending, mayRunOn, totalBytes } from '@/domain/audio/download';
 import { SURAHS } from '@/domain/quran/surah';
 import type { RequestDownload } from '@/parts/use-download-request';
 import { audioFilesAtom } from '@/services/audio/audio-files';
 import { connectionAtom } from '@/services/audio/download-queue';
 import { formatSize } from '@/services/audio/download-wording';
-import { allowMobileData, cancelDownloads, deleteDownloads, filesToDownload } from '@/services/audio/downloads';
-import { juzName } from '@/services/quran-names';
+import { allowMobileData, cancelDownloads, filesToDownload } from '@/services/audio/downloads';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
-import { ConfirmDialog } from '@/ui/confirm-dialog';
-import { Row } from '@/ui/row';
-import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
+import { DeleteDialog } from './delete-dialog';
+import { JuzSheet } from './juz-sheet';
 
 const ALL_SURAHS = SURAHS.map(({ number }) => number);
 
 type Props = Readonly<{ reciter: ListedReciter; request: RequestDownload }>;
 
-function JuzSheet({ reciter, request, onClose }: Props & { onClose: () => void }): ReactNode {
-  const { t } = useLingui();
-  return (
-    <Sheet title={t`Download a juz`} padded={false} onClose={onClose}>
-      {Array.from({ length: JUZ_COUNT }, (_, index) => {
-        const surahs = surahsOfJuz(index + 1);
-        const bytes = totalBytes(filesToDownload(reciter.id, surahs));
-        const choose = (): void => {
-          onClose();
-          request(surahs);
-        };
-        return (
-          <Row
-            key={index}
-            title={juzName(index + 1)}
-            subtitle={bytes ? formatSize(bytes) : t`Nothing to download`}
-            disabled={!bytes}
-            onPress={choose}
-          />
-        );
-      })}
-    </Sheet>
-  );
-}
-
 export function DownloadsSummary({ reciter, request }: Props): ReactNode {
   const { t } = useLingui();
   const [open, setOpen] = useState<'juz' | 'delete'>();
+  const close = (): void => setOpen(undefined);
   const connection = useAtomValue(connectionAtom);
   const files = [...useAtomValue(audioFilesAtom).values()].filter(({ reciterId }) => reciterId === reciter.id);
   const [downloaded, pending] = [files.filter(isDownloaded), files.filter(isPending)];
   const waiting = connection === 'mobile' ? pending.filter((file) => !mayRunOn(connection, file)) : [];
   const missingBytes = totalBytes(filesToDownload(reciter.id, ALL_SURAHS));
   const [used, size, count] = [formatSize(totalBytes(downloaded)), formatSize(missingBytes), downloaded.length];
+  const listed = reciter.surahs.length;
 
   return (
     <Card style={styles.card}>
       <View aria-live="polite">
         <Text variant="label">{plural(count, { one: '# surah downloaded', other: '# surahs downloaded' })}</Text>
         <Text tone="muted">{t`Storage used: ${used}`}</Text>
+        {listed < SURAHS.length && (
+          <Text tone="muted">
+            {plural(listed, {
+              one: 'The server has # of the 114 surahs.',
+              other: 'The server has # of the 114 surahs.',
+            })}
+          </Text>
+        )}
       </View>
       <View style={styles.buttons}>
         {missingBytes > 0 && (
@@ -89,19 +71,10 @@ export function DownloadsSummary({ reciter, request }: Props): ReactNode {
           <Button kind="danger" label={t`Delete all`} style={styles.grow} onPress={() => setOpen('delete')} />
         )}
       </View>
-      {open === 'juz' && <JuzSheet reciter={reciter} request={request} onClose={() => setOpen(undefined)} />}
-      <ConfirmDialog
-        destructive
-        visible={open === 'delete'}
-        title={t`Delete all of this reciter’s surahs?`}
-        message={t`This frees ${used}. You can download them again.`}
-        confirmLabel={t`Delete`}
-        onCancel={() => setOpen(undefined)}
-        onConfirm={() => {
-          setOpen(undefined);
-          void deleteDownloads(downloaded);
-        }}
-      />
+      {open === 'juz' && <JuzSheet reciterId={reciter.id} request={request} onClose={close} />}
+      {open === 'delete' && (
+        <DeleteDialog title={t`Delete all of this reciter’s surahs?`} files={downloaded} onClose={close} />
+      )}
     </Card>
   );
 }

@@ -1,11 +1,13 @@
-import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
-import { useAtom, useAtomValue, useSetAtom } from 'jotai';
+import { useAtomValue, useSetAtom } from 'jotai';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import MicVocal from 'lucide-react-native/icons/mic-vocal';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { surahOf } from '@/domain/audio/sequence';
 import { ayahLink } from '@/domain/quran/links';
+import { DownloadButton } from '@/parts/download-button';
 import {
   chosenReciterIdAtom,
   defaultReciterAtom,
@@ -15,7 +17,7 @@ import {
 } from '@/services/audio/reciters';
 import { useLocale } from '@/services/locale';
 import { seek } from '@/services/player/controls';
-import { positionSecondsAtom, sleepAtom, timingsAtom, type Track } from '@/services/player/track';
+import { positionSecondsAtom, timingsAtom, type Track } from '@/services/player/track';
 import { Button } from '@/ui/button';
 import { Choice, type ChoiceProps } from '@/ui/choice';
 import { ChoiceRow } from '@/ui/choice-row';
@@ -26,6 +28,8 @@ import { Slider } from '@/ui/slider';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 import { usePlaybackSettings } from './playback-settings';
+import { ProblemText } from './player-problem';
+import { SleepTimer } from './sleep-timer';
 import { Transport } from './transport';
 import { useTrackText } from './use-track-text';
 
@@ -76,31 +80,6 @@ function Chips<T>(choice: ChoiceProps<T>): ReactNode {
   );
 }
 
-function SleepTimer({ hasSurah }: Readonly<{ hasSurah: boolean }>): ReactNode {
-  const { t } = useLingui();
-  const [sleep, setSleep] = useAtom(sleepAtom);
-  return (
-    <Chips<number | 'surah' | 'off'>
-      label={t`Sleep timer`}
-      value={typeof sleep === 'object' ? sleep.minutes : (sleep ?? 'off')}
-      onChange={(value) =>
-        setSleep(
-          typeof value === 'number'
-            ? { minutes: value, at: Date.now() + value * 60_000 }
-            : value === 'off'
-              ? undefined
-              : value,
-        )
-      }
-      options={[
-        { value: 'off', label: t`Off` },
-        ...[15, 30, 60].map((minutes) => ({ value: minutes, label: plural(minutes, { other: '# min' }) })),
-        ...(hasSurah ? [{ value: 'surah' as const, label: t`End of surah` }] : []),
-      ]}
-    />
-  );
-}
-
 export function FullPlayer({ track, onClose }: Readonly<{ track: Track; onClose: () => void }>): ReactNode {
   const { t } = useLingui();
   const { title, subtitle } = useTrackText(track);
@@ -114,11 +93,15 @@ export function FullPlayer({ track, onClose }: Readonly<{ track: Track; onClose:
   const isListening = !!recitation && !recitation.drill;
   return (
     <Sheet title={title} onClose={onClose}>
+      <ProblemText />
       {isListening ? <Scrubber /> : <Text tone="muted">{subtitle}</Text>}
       <Transport track={track} isLarge />
-      {recitation && reciter && (
-        <Section>
+      {isListening && <Chips {...repeat} />}
+      <Chips {...speed} />
+      <Section>
+        {recitation && reciter && (
           <ChoiceRow
+            icon={MicVocal}
             label={t`Reciter`}
             value={reciter.id}
             onChange={chooseReciter}
@@ -128,11 +111,12 @@ export function FullPlayer({ track, onClose }: Readonly<{ track: Track; onClose:
               description: styleName(listed.style),
             }))}
           />
-        </Section>
+        )}
+        <SleepTimer hasSurah={isListening} />
+      </Section>
+      {recitation && reciter && (
+        <DownloadButton reciterId={reciter.id} surahId={surahOf(recitation.step.ayah).number} />
       )}
-      {isListening && <Chips {...repeat} />}
-      <Chips {...speed} />
-      <SleepTimer hasSurah={isListening} />
       {recitation && (
         <Button
           kind="secondary"

@@ -8,7 +8,6 @@ import { eraseSurah, readSeal, sweepDisk } from './stored-surahs';
 
 /** By id, in the order of the queue. Empty until `loadAudioFiles` has ended. */
 export const audioFilesAtom = atom<ReadonlyMap<string, AudioFile>>(new Map());
-export const areAudioFilesLoadedAtom = atom(false);
 
 /** One surah's state; undefined means not downloaded. Each call makes an atom, so a component memoises it. */
 export function audioFileAtom(reciterId: string, surahId: SurahNumber): Atom<AudioFile | undefined> {
@@ -61,9 +60,7 @@ let loading: Promise<void> | undefined;
 
 /** Reads the queue and what is really on disk, once. */
 export function loadAudioFiles(): Promise<void> {
-  return (loading ??= load()
-    .catch((error: unknown) => console.warn('The downloads could not be read.', error))
-    .finally(() => store.set(areAudioFilesLoadedAtom, true)));
+  return (loading ??= load().catch((error: unknown) => console.warn('The downloads could not be read.', error)));
 }
 
 /** Drops a reciter's surahs that the system has cleared or cut since the app started. */

@@ -14,6 +14,7 @@ import { store } from '../store';
 import { audioFiles, audioFilesAtom, keepFiles, showFiles } from './audio-files';
 import { listedRecording } from './catalogue';
 import { connectionAtom, runQueue, startDownloads } from './download-queue';
+import { chosenReciterIdAtom } from './reciters';
 import { eraseSurah } from './stored-surahs';
 
 export type Enqueued = Readonly<
@@ -50,6 +51,8 @@ export async function enqueueDownloads(
   if (isAllowed === undefined && store.get(connectionAtom) === 'mobile') {
     return { outcome: 'ask-about-mobile-data', sizeBytes };
   }
+  // Offline play must find this reciter before the list of downloads has been read.
+  store.set(chosenReciterIdAtom, (chosen) => chosen ?? reciterId);
   const saved = keepFiles(files.map((file) => ({ ...file, mayUseMobileData: isAllowed })));
   runQueue();
   await saved;

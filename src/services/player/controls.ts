@@ -3,7 +3,7 @@ import { placeOfNeighbour, startOf, type Drill } from '@/domain/audio/drill';
 import { arrivingAt, stepAt } from '@/domain/audio/sequence';
 import { ayahIdAt, type AyahId } from '@/domain/quran/ayah';
 import { store } from '../store';
-import { drillTrack, finish, isTrackCued, start } from './engine';
+import { canPlayOn, drillTrack, finish, start } from './engine';
 import { lastDrillAtom } from './settings';
 import { isPlayingAtom, listeningPlaceAtom } from './state';
 import { timingsAtom, trackAtom, type Clip, type Track } from './track';
@@ -23,7 +23,7 @@ export function startDrill(drill: Drill): Promise<void> {
 export function resume(): void {
   const track = store.get(trackAtom);
   if (!track) return;
-  if (!isTrackCued()) return void start(track);
+  if (!canPlayOn()) return void start(track);
   store.set(isPlayingAtom, true);
   audioPlayer.play();
 }

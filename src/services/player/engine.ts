@@ -1,17 +1,18 @@
 import { audioPlayer, type PlayerStatus } from '@/device/audio-player';
 import { network } from '@/device/network';
 import { placeAfter, type DrillPlace } from '@/domain/audio/drill';
-import { followsOn, spanOf, stepAfter, stepAt, surahOf } from '@/domain/audio/sequence';
+import { followsOn, spanOf, stepAfter, stepAt } from '@/domain/audio/sequence';
 import { chosenReciterIdAtom } from '../audio/reciters';
 import { store } from '../store';
-import { loadTrack, unload } from './load-track';
+import type { UnplayableReason } from '../audio/playable-surah';
+import { hasBetterCopy, loadTrack, unload } from './load-track';
 import { repeatAtom, speedAtom } from './settings';
+import { sleepAtom, sleepsAfter } from './sleep';
 import { isPlayingAtom, listeningPlaceAtom } from './state';
 import {
   positionSecondsAtom,
   problemAtom,
   showTrack,
-  sleepAtom,
   timingsAtom,
   trackAtom,
   type Recitation,
@@ -27,10 +28,11 @@ let turn = 0;
 /** Whether the player's status speaks of the track: not while a file loads or a seek is under way. */
 let isCued = false;
 
-export const isTrackCued = (): boolean => isCued;
+/** Whether Play only has to unpause. */
+export const canPlayOn = (): boolean => isCued && !hasBetterCopy();
 
 export const drillTrack = (drill: DrillPlace | undefined): Recitation | undefined =>
-  drill && { drill, step: drill.steps[drill.index]! };
+  drill && { drill, step: drill.step };
 
 function trackAfter(track: Track): Track | undefined {
   if ('clips' in track) return track.index + 1 < track.clips.length ? { ...track, index: track.index + 1 } : undefined;
@@ -39,20 +41,32 @@ function trackAfter(track: Track): Track | undefined {
   return step && { step };
 }
 
+const isEcho = (track: Track | undefined): track is Recitation =>
+  !!track && 'step' in track && track.step.part === 'echo';
+
 /** A pause to recite back is the ayah again, muted. Real silence would let a locked phone suspend the app. */
 function applySound(): void {
   const track = store.get(trackAtom);
-  const pauseFactor =
-    track && 'step' in track && track.step.part === 'echo' ? track.drill?.drill.pauseFactor : undefined;
-  audioPlayer.setMuted(!!pauseFactor);
-  audioPlayer.setRate(Math.min(FASTEST_RATE, Math.max(SLOWEST_RATE, store.get(speedAtom) / (pauseFactor ?? 1))));
+  const pauseFactor = isEcho(track) ? track.drill!.drill.pauseFactor : 1;
+  audioPlayer.setMuted(isEcho(track));
+  audioPlayer.setRate(Math.min(FASTEST_RATE, Math.max(SLOWEST_RATE, store.get(speedAtom) / pauseFactor)));
 }
 
-async function fail(): Promise<void> {
+/** Lets go of the file, so that the lock screen cannot play on in what the bar no longer shows. */
+function silence(problem?: UnplayableReason): void {
+  turn++;
   isCued = false;
+  audioPlayer.close();
   unload();
   store.set(isPlayingAtom, false);
-  store.set(problemAtom, (await network.connection()) === 'offline' ? 'offline' : 'unreachable');
+  store.set(problemAtom, problem);
+}
+
+async function fail(track: Track): Promise<void> {
+  if (hasBetterCopy()) return start(track, { plays: store.get(isPlayingAtom) });
+  silence('unreachable');
+  const own = turn;
+  if ('step' in track && (await network.connection()) === 'offline' && own === turn) store.set(problemAtom, 'offline');
 }
 
 /** Cues a track, from its start or from a time in its file, and plays it unless it is paused meanwhile. */
@@ -69,10 +83,8 @@ export async function start(
   try {
     const problem = await loadTrack(track, isWanted);
     if (!isWanted()) return;
-    if (problem) {
-      store.set(isPlayingAtom, false);
-      return store.set(problemAtom, problem);
-    }
+    if (problem) return silence(problem);
+    if (isEcho(track)) audioPlayer.setMuted(true);
     const positionMs = atMs ?? ('step' in track ? spanOf(track.step, store.get(timingsAtom)!).startMs : 0);
     await audioPlayer.seek(positionMs);
     if (!isWanted()) return;
@@ -82,7 +94,7 @@ export async function start(
     else audioPlayer.pause();
     isCued = true;
   } catch {
-    if (isWanted()) await fail();
+    if (isWanted()) await fail(track);
   }
 }
 
@@ -93,13 +105,8 @@ export function pause(): void {
 
 /** Ends the sound. The bar goes back to where recitation stood, if it stood anywhere. */
 export function finish(): void {
-  turn++;
-  isCued = false;
-  audioPlayer.close();
-  unload();
+  silence();
   showTrack(undefined);
-  store.set(isPlayingAtom, false);
-  store.set(problemAtom, undefined);
   store.set(sleepAtom, undefined);
 }
 
@@ -109,49 +116,52 @@ function advance(track: Track): void {
     if ('step' in track) store.set(listeningPlaceAtom, null);
     return finish();
   }
-  const endsSurah =
-    'step' in track && track.step.part !== 'basmala' && track.step.ayah === surahOf(track.step.ayah).last;
-  const sleeps = endsSurah && store.get(sleepAtom) === 'surah';
-  if (sleeps) store.set(sleepAtom, undefined);
+  const sleeps = sleepsAfter(track);
+  if (sleeps) {
+    store.set(sleepAtom, undefined);
+    pause();
+  }
   void start(next, { plays: !sleeps });
 }
 
-function followRecitation(track: Recitation, positionMs: number): void {
+function followRecitation(track: Recitation, { positionMs, isPlaying, hasEnded }: PlayerStatus): void {
   const timings = store.get(timingsAtom)!;
-  const { startMs, endMs } = spanOf(track.step, timings);
-  const hasStrayed =
-    positionMs < startMs - STRAY_MS || (positionMs > endMs + STRAY_MS && store.get(repeatAtom) !== 'ayah');
-  if (hasStrayed && !track.drill) return showTrack({ step: stepAt(positionMs, timings) });
+  const [{ startMs, endMs }, lengthMs] = [spanOf(track.step, timings), timings.at(-1)!.endMs];
+  // A stream that was cut short must not pass for the end of the surah.
+  if (hasEnded && positionMs < lengthMs - STRAY_MS) return void fail(track);
+
+  const isBehind = positionMs < startMs - STRAY_MS;
+  if (track.drill && isBehind) return void start(track, { plays: isPlaying });
+  if (!track.drill && (isBehind || (positionMs > endMs + STRAY_MS && store.get(repeatAtom) !== 'ayah'))) {
+    const strayed = { step: stepAt(positionMs, timings) };
+    return hasEnded ? advance(strayed) : showTrack(strayed);
+  }
+  if (hasEnded) return advance(track);
+  if (!isPlaying) return;
 
   const next = trackAfter(track) as Recitation | undefined;
-  if (next && followsOn(track.step, next.step)) {
+  if (next && followsOn(track.step, next.step) && !sleepsAfter(track)) {
     if (positionMs >= endMs) showTrack(next);
-  } else if (endMs < timings.at(-1)!.endMs && positionMs >= endMs - audioPlayer.leadMs * store.get(speedAtom)) {
+  } else if (endMs < lengthMs && positionMs >= endMs - audioPlayer.leadMs * store.get(speedAtom)) {
     // The last ayah of a file is left to play out, as nothing follows that could leak in.
     advance(track);
   }
 }
 
-function onStatus({ positionMs, isPlaying, hasEnded, hasFailed }: PlayerStatus): void {
-  const [track, sleep] = [store.get(trackAtom), store.get(sleepAtom)];
+function onStatus(status: PlayerStatus): void {
+  const track = store.get(trackAtom);
   if (!isCued || !track) return;
-  if (hasFailed) return void fail();
-  if (hasEnded) return advance(track);
-  store.set(isPlayingAtom, isPlaying);
-  store.set(positionSecondsAtom, Math.floor(positionMs / 1000));
-  if (typeof sleep === 'object' && Date.now() >= sleep.at) {
-    store.set(sleepAtom, undefined);
-    pause();
-  } else if (isPlaying && 'step' in track) {
-    followRecitation(track, positionMs);
-  }
+  if (status.hasFailed) return void fail(track);
+  if (!status.hasEnded) store.set(isPlayingAtom, status.isPlaying);
+  store.set(positionSecondsAtom, Math.floor(status.positionMs / 1000));
+  if ('step' in track) followRecitation(track, status);
+  else if (status.hasEnded) advance(track);
 }
 
 /** Another reciter takes up the same ayah. */
 function changeReciter(): void {
   const track = store.get(trackAtom);
-  if (!track || !('step' in track)) return;
-  void start(track, { plays: store.get(isPlayingAtom) });
+  if (turn > 0 && track && 'step' in track) void start(track, { plays: store.get(isPlayingAtom) });
 }
 
 audioPlayer.listen(onStatus);

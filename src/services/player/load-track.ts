@@ -1,42 +1,49 @@
 import { audioPlayer } from '@/device/audio-player';
+import { audioFileId, isDownloaded } from '@/domain/audio/download';
 import { surahOf } from '@/domain/audio/sequence';
+import { audioFilesAtom } from '../audio/audio-files';
 import { findPlayableSurah, type UnplayableReason } from '../audio/playable-surah';
 import { findDefaultReciter, reciterName } from '../audio/reciters';
 import { surahName } from '../quran-names';
 import { store } from '../store';
 import { timingsAtom, type Track } from './track';
 
-let loaded: Readonly<{ key: string; release?: () => void }> | undefined;
+/** The surah that the player holds. It has an id once it can be played. */
+let loaded: Readonly<{ id?: string; isStored: boolean; release: () => void }> | undefined;
 
 export function unload(): void {
-  loaded?.release?.();
+  loaded?.release();
   loaded = undefined;
   store.set(timingsAtom, undefined);
+}
+
+/** Whether the surah being streamed has been downloaded meanwhile. */
+export function hasBetterCopy(): boolean {
+  return !!loaded?.id && !loaded.isStored && isDownloaded(store.get(audioFilesAtom).get(loaded.id));
 }
 
 /** Gets the track's file into the player unless it is there, or says why not. It gives way once `isWanted` is false. */
 export async function loadTrack(track: Track, isWanted: () => boolean): Promise<UnplayableReason | undefined> {
   if ('clips' in track) {
-    const { id, title, subtitle, uri } = track.clips[track.index]!;
-    const found = await uri();
-    if (!isWanted()) return;
+    const { title, subtitle, uri } = track.clips[track.index]!;
+    audioPlayer.pause();
     unload();
-    await audioPlayer.load(found, { title, artist: subtitle });
-    if (isWanted()) loaded = { key: id };
+    const found = await uri();
+    if (isWanted()) await audioPlayer.load(found, { title, artist: subtitle });
     return;
   }
 
   const [reciter, { number }] = [await findDefaultReciter(), surahOf(track.step.ayah)];
-  const key = `${reciter?.id} ${number}`;
-  if (loaded?.key === key || !isWanted()) return;
+  const id = audioFileId(reciter?.id ?? '', number);
+  if ((loaded?.id === id && !hasBetterCopy()) || !isWanted()) return;
   audioPlayer.pause();
+  unload();
   const found = await findPlayableSurah(reciter?.id, number);
   if ('reason' in found) return found.reason;
   if (!isWanted()) return void found.release();
-  unload();
-  loaded = { key: 'loading', release: found.release };
+  loaded = found;
   await audioPlayer.load(found.uri, { title: surahName(number), artist: reciterName(reciter!) });
   if (!isWanted()) return;
-  loaded = { ...loaded, key };
+  loaded = { ...found, id };
   store.set(timingsAtom, found.timings);
 }

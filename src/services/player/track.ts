@@ -1,10 +1,13 @@
 import { atom } from 'jotai';
+import { audioFileId, isDownloaded } from '@/domain/audio/download';
 import type { DrillPlace } from '@/domain/audio/drill';
-import { arrivingAt, type Step } from '@/domain/audio/sequence';
+import { arrivingAt, surahOf, type Step } from '@/domain/audio/sequence';
 import type { AyahTiming } from '@/domain/audio/timings';
+import { audioFilesAtom } from '../audio/audio-files';
 import type { UnplayableReason } from '../audio/playable-surah';
+import { defaultReciterAtom } from '../audio/reciters';
 import { store } from '../store';
-import { listeningPlaceAtom, playingClipAtom, recitingAyahAtom } from './state';
+import { isPlayingAtom, listeningPlaceAtom, playingClipAtom, recitingAyahAtom } from './state';
 
 /** A short recording that comes with the app, such as a Rabbana. */
 export type Clip = Readonly<{ id: string; title: string; subtitle: string; uri: () => Promise<string> }>;
@@ -35,5 +38,11 @@ export const timingsAtom = atom<readonly AyahTiming[] | undefined>(undefined);
 
 export const positionSecondsAtom = atom(0);
 
-/** When playing stops by itself: at a time, or with the surah. */
-export const sleepAtom = atom<Readonly<{ minutes: number; at: number }> | 'surah' | undefined>(undefined);
+export const isTrackDownloadedAtom = atom((get) => {
+  const [track, reciter] = [get(trackAtom), get(defaultReciterAtom)];
+  if (!track || !reciter || 'clips' in track) return false;
+  return isDownloaded(get(audioFilesAtom).get(audioFileId(reciter.id, surahOf(track.step.ayah).number)));
+});
+
+/** Play has been pressed, and the surah's stream has yet to open. */
+export const isConnectingAtom = atom((get) => get(isPlayingAtom) && !get(timingsAtom) && !get(isTrackDownloadedAtom));

@@ -41,7 +41,7 @@ test('azkar move on at zero, and Continue finds the place after a reload', async
   await expect(heading('Surah Al-Ikhlas')).toBeInViewport();
 
   await page.reload();
-  await expect(page.getByText('2 of 24 done')).toBeVisible();
+  await expect(page.getByRole('main').getByText('2 of 24 done')).toBeVisible();
   await button(page, 'Continue').click();
   await expect(heading('Surah Al-Ikhlas')).toBeInViewport();
 });

@@ -3,10 +3,12 @@ import type { ReactNode } from 'react';
 import { azkarDueAt } from '@/domain/collections/azkar-time';
 import { itemsOf } from '@/domain/collections/item';
 import { doneCount, type SittingId } from '@/domain/collections/sitting';
+import { dayIn } from '@/domain/prayer/time-zone';
 import { LinkRow } from '@/parts/link-row';
 import { useNow } from '@/parts/use-now';
 import { useItems } from '@/services/collections/items';
 import { useLocale } from '@/services/locale';
+import { useTimetable } from '@/services/prayer/timetable';
 import { Card } from '@/ui/card';
 import { COLLECTION_LABELS } from './collection-labels';
 import { useSaid } from './use-said';
@@ -35,6 +37,7 @@ function Suggestion({ sitting }: Readonly<{ sitting: SittingId }>): ReactNode {
 
 /** On Home: the morning's or the evening's azkar, while it is their time. */
 export function AzkarSuggestion(): ReactNode {
-  const sitting = azkarDueAt(useNow());
+  const [now, timetable] = [useNow(), useTimetable()];
+  const sitting = azkarDueAt(now, timetable?.on(dayIn(now, timetable.timeZone)).times);
   return sitting && <Suggestion sitting={sitting} />;
 }

@@ -1,7 +1,8 @@
 import { reinstallApp, restartApp, settle } from '@test/render-app';
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { sound } from '@/device/audio-player';
 import { clipboard } from '@/device/clipboard';
+import { fakeNotifications } from '@/device/notifications';
 import { rabbanaClips } from '@/device/rabbana-clips';
 import { loadItems } from '@/services/collections/items';
 import { ITEM_NOTES, ITEM_TITLES } from './item-titles';
@@ -51,6 +52,19 @@ test('azkar count down, survive a restart, show on Home at their time, and start
   setClock('2027-03-11T07:00');
   await restartApp('/collections/morning');
   expect(screen.getByText('0 of 26 done')).toBeTruthy();
+});
+
+test('Home follows the prayer times of the place, and the evening azkar get a reminder after Asr', async () => {
+  // In London on this day Asr is at about 13:40, and Isha at about 18:00.
+  setClock('2027-12-21T14:15Z');
+  await reinstallApp('/');
+  const london = { latitude: 51.5074, longitude: -0.1278, name: 'London', country: 'GB', timeZone: 'Europe/London' };
+  await act(async () => require('@/services/prayer/place').setPlace(london));
+  await press(/Evening Azkar/);
+  fireEvent.press(screen.getByRole('switch', { name: /Daily reminder/ }));
+  await waitFor(() => expect(fakeNotifications.pending.size).toBeGreaterThanOrEqual(7), { timeout: 60_000 });
+  const [first] = fakeNotifications.pending.values();
+  expect(first).toMatchObject({ title: 'Evening azkar', link: '/collections/evening' });
 });
 
 test('a dua that was found by search can be copied, and kept as a favourite', async () => {

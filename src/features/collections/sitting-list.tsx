@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { haptics } from '@/device/haptics';
 import type { CollectionItem } from '@/domain/collections/item';
 import { doneCount, nextUnfinished, remaining, type SittingId } from '@/domain/collections/sitting';
+import { DailyReminderControl } from '@/parts/daily-reminder-control';
 import { useKeepAwake } from '@/parts/use-keep-awake';
 import { saidNow, setSaid } from '@/services/collections/sittings';
 import { showNotice } from '@/services/notices';
@@ -83,6 +84,13 @@ export function SittingList({ sitting, items }: Props): ReactNode {
                 onPress={startAgain}
               />
             </View>
+            {sitting !== 'after-prayer' && (
+              <DailyReminderControl
+                id={`${sitting}-azkar`}
+                kind={`${sitting}-azkar`}
+                link={`/collections/${sitting}`}
+              />
+            )}
           </CollectionIntro>
         }
         ListFooterComponent={

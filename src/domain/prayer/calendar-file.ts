@@ -4,6 +4,8 @@ import { PRAYERS, type Prayer } from './prayers';
 import type { Timetable } from './timetable';
 
 const EVENT_MINUTES = 10;
+/** `ics` writes a duration of zero as `PT`, which is invalid. */
+const ON_TIME = { seconds: 1, before: false };
 
 /** An iCalendar file with an alarm at each prayer. It does not name the place, since calendars are often synced. */
 export function calendarFile(timetable: Timetable, days: readonly Day[], name: (prayer: Prayer) => string): string {
@@ -16,7 +18,7 @@ export function calendarFile(timetable: Timetable, days: readonly Day[], name: (
       startInputType: 'utc',
       duration: { minutes: EVENT_MINUTES },
       transp: 'TRANSPARENT',
-      alarms: [{ action: 'display', description: name(prayer), trigger: { minutes: 0, before: true } }],
+      alarms: [{ action: 'display', description: name(prayer), trigger: ON_TIME }],
     })),
   );
   const { error, value } = createEvents(events, { productId: 'offline-quran-reader' });

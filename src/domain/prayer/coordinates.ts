@@ -60,3 +60,16 @@ export function splitPair(text: string): Readonly<Record<Axis, string>> | undefi
   }
   return undefined;
 }
+
+/** The point, or else what is wrong with each of its two texts. */
+export function readPoint(
+  texts: Readonly<Record<Axis, string>>,
+): Readonly<{ point?: Point; problems: Partial<Record<Axis, CoordinateProblem>> }> {
+  const latitude = parseCoordinate(texts.latitude, 'latitude');
+  const longitude = parseCoordinate(texts.longitude, 'longitude');
+  if (typeof latitude === 'number' && typeof longitude === 'number')
+    return { point: { latitude, longitude }, problems: {} };
+  const problem = (parsed: number | CoordinateProblem): CoordinateProblem | undefined =>
+    typeof parsed === 'number' ? undefined : parsed;
+  return { problems: { latitude: problem(latitude), longitude: problem(longitude) } };
+}

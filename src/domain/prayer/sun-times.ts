@@ -39,7 +39,8 @@ export function adhanParameters(
 export function sunTimes({ latitude, longitude }: Point, solarDay: Day, parameters: CalculationParameters): SunTimes {
   // adhan reads the date in the device's zone.
   const date = new Date(1970, 0, 1 + solarDay, 12);
-  const times = new PrayerTimes(new Coordinates(latitude, longitude), date, parameters);
+  // At exactly 180° west it gives the day of 180° east.
+  const times = new PrayerTimes(new Coordinates(latitude, Math.max(longitude, -179.9999)), date, parameters);
   return {
     fajr: times.fajr.getTime(),
     sunrise: times.sunrise.getTime(),

@@ -1,16 +1,14 @@
-import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { notifications } from '@/device/notifications';
 import { MINUTE_MS } from '@/domain/prayer/day';
 import { spokenLanguageAtom } from '@/services/messages';
-import { showNotice } from '@/services/notices';
 import { refreshPlace } from '@/services/prayer/locate';
 import { placeAtom } from '@/services/prayer/place';
 import { prayerSettingsAtom } from '@/services/prayer/settings';
 import { reminderPermissionAtom } from '@/services/reminders/permission';
-import { reschedule } from '@/services/reminders/scheduler';
+import { rescheduleOrTell } from '@/services/reminders/scheduler';
 import { dailyRemindersAtom, prayerRemindersAtom } from '@/services/reminders/wishes';
 import { store } from '@/services/store';
 
@@ -25,13 +23,6 @@ const INPUTS = [
   reminderPermissionAtom,
   spokenLanguageAtom,
 ];
-
-function rescheduleOrTell(): void {
-  reschedule().catch(() => {
-    const action = { label: t`Try again`, run: rescheduleOrTell };
-    showNotice({ message: t`Your reminders could not be set.`, isFailure: true, action });
-  });
-}
 
 function catchUp(): void {
   rescheduleOrTell();

@@ -53,3 +53,10 @@ export async function refreshPlace(): Promise<void> {
   const recent = isAllowed ? await location.lastKnown(Math.max(Date.now() - place.located.at, 0)) : undefined;
   if (getPlace() === place && needsLocating(place, Date.now(), deviceZone(), recent)) await run(false, recent);
 }
+
+/** For a screen that needs a place. Asks for permission once in a run of the app, not on every visit. */
+export async function locateIfMissing(): Promise<void> {
+  if (getPlace()) return;
+  const isFirstTry = store.get(locatingAtom) === 'idle';
+  if (isFirstTry || (await location.permission()) === 'granted') await locate();
+}

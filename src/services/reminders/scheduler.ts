@@ -5,6 +5,7 @@ import { notifications, type Notification } from '@/device/notifications';
 import { topUpTask } from '@/device/top-up-task';
 import { planReminders } from '@/domain/prayer/reminder-plan';
 import { loadMessages } from '../messages';
+import { showNotice } from '../notices';
 import { loadTimetable } from '../prayer/timetable';
 import { store } from '../store';
 import { allowReminders, checkReminderPermission, nameChannels } from './permission';
@@ -12,7 +13,7 @@ import { dailyRemindersAtom, prayerRemindersAtom } from './wishes';
 import { wordReminder } from './wording';
 
 const TEST_ID = 'test';
-export const TEST_DELAY_SECONDS = 10;
+const TEST_DELAY_SECONDS = 10;
 /** iOS refuses a time that has passed by when it reads it. */
 const LEAD_MS = 1000;
 
@@ -59,6 +60,13 @@ export function reschedule(): Promise<void> {
   });
   running = waiting.catch(() => {});
   return waiting;
+}
+
+export function rescheduleOrTell(): void {
+  reschedule().catch(() => {
+    const action = { label: t`Try again`, run: rescheduleOrTell };
+    showNotice({ message: t`Your reminders could not be set.`, isFailure: true, action });
+  });
 }
 
 /** Comes after a delay, so that there is time to lock the phone. False if reminders are not allowed. */

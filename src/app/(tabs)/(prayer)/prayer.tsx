@@ -1,5 +1,1 @@
-import type { ReactNode } from 'react';
-
-export default function PrayerRoute(): ReactNode {
-  return null;
-}
+export { PrayerScreen as default } from '@/features/prayer/prayer-screen';

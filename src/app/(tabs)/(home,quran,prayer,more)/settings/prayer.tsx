@@ -1,0 +1,1 @@
+export { PrayerSettingsScreen as default } from '@/features/prayer/prayer-settings-screen';

@@ -1,0 +1,52 @@
+import { useLingui } from '@lingui/react/macro';
+import { useAtomValue } from 'jotai';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactNode } from 'react';
+import { appSettings } from '@/device/app-settings';
+import { showNotice } from '@/services/notices';
+import { locate, locatingAtom } from '@/services/prayer/locate';
+import { coordinatesText, placeName } from '@/services/prayer/names';
+import { placeAtom } from '@/services/prayer/place';
+import { Row } from '@/ui/row';
+import { Section } from '@/ui/section';
+import { Toggle } from '@/ui/toggle';
+import { CitySearch } from './city-search';
+import { CoordinatesForm } from './coordinates-form';
+import { savePlace } from './save-place';
+import { ZoneRow } from './zone-row';
+
+export function PlaceSettings(): ReactNode {
+  const { t } = useLingui();
+  const place = useAtomValue(placeAtom);
+  const isSearching = useAtomValue(locatingAtom) === 'searching';
+
+  async function setAutomatic(isOn: boolean): Promise<void> {
+    if (!isOn) return void savePlace({ ...place!, located: undefined });
+    const outcome = await locate();
+    const action = appSettings.canOpen ? { label: t`Settings`, run: appSettings.open } : undefined;
+    if (outcome === 'denied') showNotice({ message: t`The app is not allowed to use your location.`, action });
+    if (outcome === 'failed')
+      showNotice({ message: t`Your location could not be found. Check that location is switched on.` });
+  }
+  return (
+    <>
+      <Section
+        title={t`Location`}
+        footer={t`Your location never leaves this device, and is left out of cloud backups.`}
+      >
+        {place && <Row icon={MapPin} title={placeName(place)} subtitle={place.name && coordinatesText(place)} />}
+        <Toggle
+          icon={LocateFixed}
+          title={t`Automatic location`}
+          subtitle={isSearching ? t`Finding your location…` : t`Times and reminders follow you when you travel`}
+          value={!!place?.located}
+          onChange={setAutomatic}
+        />
+        {place && <ZoneRow value={place.timeZone} onChange={(timeZone) => savePlace({ ...place, timeZone })} />}
+      </Section>
+      {!place?.located && <CitySearch />}
+      {!place?.located && <CoordinatesForm />}
+    </>
+  );
+}

@@ -1,0 +1,106 @@
+import { fakeCompass } from '@/device/compass';
+import { deviceZone } from '@/device/device-zone';
+import { haptics } from '@/device/haptics';
+import { fakeLocation, location } from '@/device/location';
+import { fakeNotifications } from '@/device/notifications';
+import { stored } from '@/device/quick-store';
+import { reinstallApp, restartApp, settle } from '@test/render-app';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+const LONDON = { latitude: 51.5074, longitude: -0.1278 };
+const fajrs = () => [...fakeNotifications.pending.values()].filter(({ id }) => id.endsWith('fajr'));
+
+async function pass(ms) {
+  await act(() => jest.advanceTimersByTimeAsync(ms));
+  await settle();
+}
+
+async function press(element) {
+  await fireEvent.press(element);
+  await settle();
+}
+
+async function typePlace(latitude, longitude) {
+  fireEvent.changeText(screen.getByLabelText('Latitude'), latitude);
+  fireEvent.changeText(screen.getByLabelText('Longitude'), longitude);
+  await press(screen.getByText('Save location'));
+}
+
+async function openInLondon() {
+  Object.assign(fakeLocation, { permission: 'granted', point: LONDON });
+  await reinstallApp('/prayer');
+  await pass(1000);
+}
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: Date.parse('2027-03-22T09:00Z'), doNotFake: ['setImmediate', 'nextTick'] });
+  jest.clearAllMocks();
+  deviceZone.mockReturnValue('Europe/London');
+  Object.assign(fakeLocation, { permission: 'askable', agrees: false, point: undefined });
+  Object.assign(fakeNotifications, { permission: 'askable', agrees: true, pending: new Map() });
+});
+
+test('Home asks for nothing; Prayer Times asks, and offers a manual place when refused', async () => {
+  await reinstallApp('/');
+  await pass(1000);
+  expect(location.request).not.toHaveBeenCalled();
+  await restartApp('/prayer');
+  expect(screen.getByRole('heading', { name: 'Set your location manually' })).toBeTruthy();
+  await press(screen.getByText('Open Prayer Settings'));
+  await typePlace('91', '0');
+  expect(screen.getByText('Latitude must be between -90 and 90.')).toBeTruthy();
+  expect(stored.has('private:place.json')).toBe(false);
+});
+
+test('a typed place gives the Qibla, which turns green with one vibration', async () => {
+  await reinstallApp('/settings/prayer');
+  await typePlace('51.5074', '−0.1278');
+  await restartApp('/qibla');
+  expect(screen.getByTestId('qibla-bearing')).toHaveTextContent('119°');
+  expect(screen.getByTestId('qibla-distance')).toHaveTextContent('4,794 km');
+  expect([...stored].filter(([, text]) => text.includes('51.5074')).map(([key]) => key)).toEqual([
+    'private:place.json',
+  ]);
+
+  await act(() => fakeCompass.report({ magneticHeading: 118, tilt: 60 }));
+  expect(screen.getByText('Hold the phone flat')).toBeTruthy();
+  for (const magneticHeading of [118, 122, 118]) await act(() => fakeCompass.report({ magneticHeading, tilt: 0 }));
+  expect(screen.getByText('You are facing the Qibla')).toBeTruthy();
+  expect(haptics.vibrate).toHaveBeenCalledTimes(1);
+});
+
+test('the Fajr bell schedules seven reminders, once, which follow a journey and go with the bell', async () => {
+  await openInLondon();
+  await press(screen.getByLabelText('Fajr reminder'));
+  const before = fajrs();
+  expect(before.map(({ id }) => id.slice(8, 10))).toEqual(['23', '24', '25', '26', '27', '28', '29']);
+  await press(screen.getByLabelText('Next day'));
+  expect(before[0].title).toBe(`Fajr at ${screen.getByTestId('time-fajr').props.children}`);
+  expect(Math.abs(before[5].at - Date.parse('2027-03-28T04:49+01:00'))).toBeLessThanOrEqual(60_000);
+
+  const { reschedule } = require('@/services/reminders/scheduler');
+  await act(() => Promise.all(Array.from({ length: 5 }, reschedule)));
+  expect(fajrs()).toEqual(before);
+  expect(fakeNotifications.pending.size).toBe(8);
+
+  fakeLocation.point = { latitude: 31.558, longitude: 74.351 };
+  deviceZone.mockReturnValue('Asia/Karachi');
+  await restartApp('/prayer');
+  await pass(1000);
+  expect(screen.getByText('Lahore')).toBeTruthy();
+  expect(screen.getByText('University of Islamic Sciences, Karachi')).toBeTruthy();
+  expect(fajrs().map(({ title }) => title.slice(0, 11))).toEqual(Array(7).fill('Fajr at 04:'));
+  expect(before[0].at - fajrs()[0].at).toBeGreaterThan(4 * 3_600_000);
+
+  await press(screen.getByLabelText('Fajr reminder'));
+  expect(fakeNotifications.pending.size).toBe(0);
+});
+
+test('refusing notifications disables the bells and says why', async () => {
+  fakeNotifications.agrees = false;
+  await openInLondon();
+  await press(screen.getByLabelText('Fajr reminder'));
+  expect(screen.getByLabelText('Isha reminder')).toBeDisabled();
+  expect(screen.getByText('Reminders are off, because notifications are blocked')).toBeTruthy();
+  expect(fakeNotifications.pending.size).toBe(0);
+});

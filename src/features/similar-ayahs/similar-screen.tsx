@@ -3,7 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { AyahId } from '@/domain/quran/ayah';
 import { ayahLink } from '@/domain/quran/links';
 import { ayahName } from '@/services/quran-names';
@@ -33,9 +33,11 @@ function Matches({ ayah }: Readonly<{ ayah: AyahId }>): ReactNode {
       estimatedItemSize={480}
       renderItem={({ item }) => <AyahPair ayah={ayah} match={item} />}
       ListHeaderComponent={
-        <Text tone="muted" style={styles.lead}>
-          {t`${plural(count, { one: `# ayah nearly matches ${name}.`, other: `# ayahs nearly match ${name}.` })} The words that differ are marked.`}
-        </Text>
+        <View style={styles.lead}>
+          <Text tone="muted">
+            {t`${plural(count, { one: `# ayah nearly matches ${name}.`, other: `# ayahs nearly match ${name}.` })} The words that differ are marked.`}
+          </Text>
+        </View>
       }
     />
   );

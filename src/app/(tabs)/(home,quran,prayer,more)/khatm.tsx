@@ -1,0 +1,1 @@
+export { KhatmScreen as default } from '@/features/khatm/khatm-screen';

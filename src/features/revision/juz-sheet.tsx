@@ -1,0 +1,55 @@
+import { useLingui } from '@lingui/react/macro';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import type { ReactNode } from 'react';
+import { PAGES_BY_JUZ } from '@/domain/hifz/pages-by-juz';
+import type { PageNumber } from '@/domain/quran/page-number';
+import { juzName, pageName } from '@/services/quran-names';
+import { markMemorised, unmarkMemorised } from '@/services/revision';
+import { IconButton } from '@/ui/icon-button';
+import { Row } from '@/ui/row';
+import { Sheet } from '@/ui/sheet';
+import { PageCell } from './strength-map';
+import { revisePage, type Strengths } from './use-revision';
+import { STRENGTH_NAMES, surahNamesOn } from './wording';
+
+type Props = Readonly<{ juz: number; strengths: Strengths; onClose: () => void }>;
+
+/** The pages of one block of the map, to mark or to revise. */
+export function JuzSheet({ juz, strengths, onClose }: Props): ReactNode {
+  const { t } = useLingui();
+  function revise(page: PageNumber): void {
+    onClose();
+    revisePage(page);
+  }
+  return (
+    <Sheet title={juzName(juz)} padded={false} onClose={onClose}>
+      {PAGES_BY_JUZ[juz - 1]!.map((page) => {
+        const [name, strength, isMarked] = [
+          pageName(page),
+          strengths.get(page) ?? ('none' as const),
+          strengths.has(page),
+        ];
+        return (
+          <Row
+            key={page}
+            leading={<PageCell strength={strength} size={20} />}
+            title={name}
+            subtitle={`${t(STRENGTH_NAMES[strength])} · ${surahNamesOn(page)}`}
+            onPress={() => revise(page)}
+            actions={
+              <IconButton
+                role="checkbox"
+                aria-checked={isMarked}
+                icon={isMarked ? SquareCheck : Square}
+                tone={isMarked ? 'accent' : 'muted'}
+                label={t`${name} is memorised`}
+                onPress={() => void (isMarked ? unmarkMemorised : markMemorised)([page])}
+              />
+            }
+          />
+        );
+      })}
+    </Sheet>
+  );
+}

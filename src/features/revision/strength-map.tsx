@@ -1,0 +1,87 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PAGES_BY_JUZ } from '@/domain/hifz/pages-by-juz';
+import { STRENGTHS, type Strength } from '@/domain/hifz/revision';
+import { useLocale } from '@/services/locale';
+import { Text } from '@/ui/text';
+import { radius, space, useTheme } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
+import type { Strengths } from './use-revision';
+import { STRENGTH_NAMES } from './wording';
+
+/** Strength shows as depth of one colour, so that it does not rest on telling hues apart. */
+const OPACITY = { weak: 0.3, fair: 0.62, strong: 1 } as const;
+
+export function PageCell({ strength, size }: Readonly<{ strength: Strength | 'none'; size: number }>): ReactNode {
+  const { colors } = useTheme();
+  const fill =
+    strength === 'none'
+      ? { backgroundColor: colors.sunken }
+      : strength === 'new'
+        ? { borderWidth: 1, borderColor: colors.accent }
+        : { backgroundColor: colors.accent, opacity: OPACITY[strength] };
+  return <View style={[{ width: size, height: size, borderRadius: size / 5 }, fill]} />;
+}
+
+const CELL = 8;
+const CELL_GAP = 1.5;
+
+type Props = Readonly<{ strengths: Strengths; onOpen: (juz: number) => void }>;
+
+/** All 604 pages, in a block for each juz. */
+export function StrengthMap({ strengths, onOpen }: Props): ReactNode {
+  const { t } = useLingui();
+  const { formatDigits } = useLocale();
+  return (
+    <>
+      <View style={styles.map}>
+        {PAGES_BY_JUZ.map((pages, index) => {
+          const known = pages.flatMap((page) => strengths.get(page) ?? []);
+          const counts = [
+            index + 1,
+            known.length,
+            pages.length,
+            known.filter((strength) => strength === 'weak').length,
+          ];
+          const [juz, memorised, all, weak] = counts.map(formatDigits);
+          return (
+            <Touchable
+              key={index}
+              aria-label={t`Juz ${juz}: ${memorised} of ${all} pages memorised, ${weak} weak`}
+              style={styles.juz}
+              onPress={() => onOpen(index + 1)}
+            >
+              <Text variant="caption" tone="muted">
+                {juz}
+              </Text>
+              <View style={styles.cells}>
+                {pages.map((page) => (
+                  <PageCell key={page} strength={strengths.get(page) ?? 'none'} size={CELL} />
+                ))}
+              </View>
+            </Touchable>
+          );
+        })}
+      </View>
+      <View style={styles.legend}>
+        {(['none', ...STRENGTHS] as const).map((strength) => (
+          <View key={strength} style={styles.key}>
+            <PageCell strength={strength} size={12} />
+            <Text variant="caption" tone="muted">
+              {t(STRENGTH_NAMES[strength])}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.xs },
+  juz: { width: '20%', alignItems: 'center', justifyContent: 'flex-start', borderRadius: radius.sm },
+  cells: { flexDirection: 'row', flexWrap: 'wrap', gap: CELL_GAP, width: 5 * (CELL + CELL_GAP) },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg, rowGap: space.xs },
+  key: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+});

@@ -47,7 +47,7 @@ export function DueSection({ due, doneCount, waitingCount, revisions, strengths,
             key={page}
             testID={`due-page-${page}`}
             chevron
-            leading={<PageCell strength={strengths.get(page)!} size={20} />}
+            leading={<PageCell strength={strengths.get(page)!} size={12} />}
             title={pageName(page)}
             subtitle={`${t(STRENGTH_NAMES[strengths.get(page)!])} · ${surahNamesOn(page)}`}
             onPress={() => revisePage(page)}

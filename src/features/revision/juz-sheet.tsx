@@ -33,7 +33,7 @@ export function JuzSheet({ juz, strengths, onClose }: Props): ReactNode {
         return (
           <Row
             key={page}
-            leading={<PageCell strength={strength} size={20} />}
+            leading={<PageCell strength={strength} size={12} />}
             title={name}
             subtitle={`${t(STRENGTH_NAMES[strength])} · ${surahNamesOn(page)}`}
             onPress={() => revise(page)}

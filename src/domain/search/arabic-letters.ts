@@ -24,15 +24,20 @@ export const unseatHamza = (text: string): string => text.replace(/ؤ/g, 'و').r
 /** The mushaf's small alif, written as ordinary spelling has it: صلوٰة as صلاة, and هدىٰهم as هداهم. */
 function withFullAlif(text: string): string {
   if (!text.includes('\u0670')) return text;
+  // Persian prints put it on top of a full alif, and South Asian ones before a final ى.
   return text
+    .replace(/([اآ])\u0670|\u0670(?=[ىی](?![\u0621-\u0652\u06a9-\u06d3]))/g, '$1')
     .replace(/[ىیي]\u0670(?=[\u0653\u0640]*[\u0621-\u063a\u0641-\u064a\u06a9-\u06d3])|و\u0670/g, 'ا')
-    .replace(/([ىیي])\u0670|\u0670([ىی])(?![\u0621-\u0652])/g, '$1$2')
+    .replace(/([ىیي])\u0670/g, '$1')
     .replace(/\u0670/g, 'ا');
 }
 
-/** The Arabic words of a text, a space apart, in plain letters. Hamzas keep their seats. */
+/**
+ * The Arabic words of a text, a space apart, in plain letters. Hamzas keep their seats.
+ * NFKC opens every ligature but the basmala's.
+ */
 export function arabicWords(text: string): string {
-  return plainLetters(withFullAlif(text.normalize('NFKC')))
+  return plainLetters(withFullAlif(text.replace(/\ufdfd/g, ' بسم الله الرحمن الرحيم ').normalize('NFKC')))
     .replace(/[^\u0621-\u064a\u0679-\u06d3]+/g, ' ')
     .trim();
 }

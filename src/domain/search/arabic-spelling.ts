@@ -11,12 +11,13 @@ const RESPELLINGS: readonly (readonly [RegExp, string])[] = [
   // An alif that older spelling leaves out, or writes as waw.
   [/(سم)(وا?ت)/g, 'سماوات'],
   [/(اسح)(ق)|(اسم)(عيل)|(ابر)(هيم)|(سليم|لقم)(ن)/g, '$1$3$5$7ا$2$4$6$8'],
-  [/(صل|زك|حي|مشك)وا?[هت](?= |$)(?<!صلوات)/g, '$1اه'],
+  [/(^| )(و?ه)(رون)(?= |$)/g, '$1$2ا$3'],
+  [/(صل|زك|حي|مشك|تور)(?:وا?ه|[وا]ت)(?= |$)/g, '$1اه'],
   [/ربوا/g, 'ربا'],
   [/داؤ?و?د/g, 'داوود'],
   [/ءا/g, 'ا'],
-  [/مئه/g, 'مائه'],
-  [new RegExp(`(^| )([وفبل]?(?:ال)?(?:${OPEN_TA_NOUNS}))ت(?= |$)`, 'g'), '$1$2ه'],
+
+  [new RegExp(`(^| )([وفبل]{0,2}(?:ال)?(?:${OPEN_TA_NOUNS}))ت(?= |$)`, 'g'), '$1$2ه'],
   // Particles that are typed apart from their word, or joined to it.
   [/(^| )([وف]) /g, '$1$2'],
   [/(^| )(و?يا) ?ا?(يت?ها)/g, '$1$2 ا$3'],
@@ -27,7 +28,10 @@ const HAMZA_BEFORE_WAW = /[ؤئء]و/g;
 
 /** What to look for in the ordinary text: first the words as typed, then the other spellings of them. */
 export function spellingsOf(query: string): string[] {
-  const typed = arabicWords(query).replace(/شي?ئ(?= |$)/g, 'شيء');
+  // These two would match other words once their hamza is off its seat.
+  const typed = arabicWords(query)
+    .replace(/شي?ئ(?= |$)/g, 'شيء')
+    .replace(/مئ(?=ه|تين)/g, 'مائ');
   const respelt = RESPELLINGS.reduce((text, [pattern, standard]) => text.replace(pattern, standard), typed);
   const reseated =
     respelt.search(HAMZA_BEFORE_WAW) < 0

@@ -1,4 +1,4 @@
-const WHOLE_UP_TO = 32;
+const WHOLE_UP_TO = 40;
 const WORDS_SHOWN = 20;
 const WORDS_BEFORE = 6;
 

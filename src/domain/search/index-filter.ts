@@ -22,8 +22,9 @@ function filter<Item>(items: readonly Item[], find: NameFinder<Item>, query: str
   const { labels, name, numbers } = typedPlace(query);
   if (name !== '') return bestNamed(find, name);
   if (numbers.length > 0) return numbers[0] === 0 ? [] : items.slice(numbers[0]! - 1, numbers[0]);
-  // A label alone may be a name as well: Shura is also written Sura.
-  return labels.length > 0 ? [...new Set([...find(nameWords(query), ['same']).flat(), ...items])] : [];
+  // A label alone may be a name as well, or the start of one: Şura, No(or).
+  const named = bestNamed(find, nameWords(query));
+  return labels.includes('surah') || labels.includes('juz') ? [...new Set([...named, ...items])] : named;
 }
 
 export const filterSurahs = (query: string): readonly Surah[] => filter(SURAHS, surahsNamed, query);

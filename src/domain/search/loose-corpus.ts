@@ -6,7 +6,7 @@ import { hitsByRank, NO_HITS, rankOf, wordsFrom, type Hits } from './hits';
 /** With fewer letters left than this, a match must fit words closely, or chance would give many. */
 const SURE_LETTERS = 6;
 /** The most letters that may stand before a match in its word: a conjunction, a preposition, the article. */
-const PREFIX_LETTERS = 2;
+const PREFIX_LETTERS = 3;
 
 type Spot = Readonly<{ ayah: AyahId; word: number; lettersBefore: number; endsWord: boolean }>;
 type Loosened = Readonly<{ text: string; starts: readonly number[]; lines: readonly string[] }>;
@@ -20,8 +20,8 @@ function spotAt({ starts, lines }: Loosened, offset: number): Spot {
 }
 
 function isLikely(from: Spot, to: Spot, letters: number): boolean {
-  if (letters >= SURE_LETTERS) return from.lettersBefore <= PREFIX_LETTERS;
   const isOneWord = from.ayah === to.ayah && from.word === to.word;
+  if (letters >= SURE_LETTERS) return isOneWord || from.lettersBefore <= PREFIX_LETTERS;
   return to.endsWord && from.ayah === to.ayah && from.lettersBefore <= (isOneWord ? PREFIX_LETTERS : 0);
 }
 

@@ -4,6 +4,9 @@ import { editDistance } from './edit-distance';
 /** A name three ways, each blurrier than the last. */
 type Keys = Readonly<{ spelling: string; sound: string; consonants: string }>;
 
+/** Shorter words sound like some name by chance, and are more likely the start of one. */
+export const SURE_LENGTH = 5;
+
 const SUN_LETTER = 'sh|sy|ch|th|ts|dh|dz|[tdrzsn]';
 const ARTICLE = new RegExp(`^(?:[aeu]l ?|l |[aeu](?:${SUN_LETTER}) |[aeu](${SUN_LETTER})(?=\\1)|ال ?)`);
 
@@ -77,20 +80,28 @@ export function nameFinder<Item>(items: readonly Item[], namesOf: (item: Item) =
   const longest = Math.max(...keyed.flatMap(({ keys }) => keys.map(({ spelling }) => spelling.length)));
   return (words, likenesses) => {
     const forms = words.length > 2 * longest ? [] : keysOf(words);
-    const groups = likenesses.map((): Item[] => []);
+    const groups = likenesses.map((): { item: Item; distance: number }[] => []);
     for (const { item, keys } of keyed) {
       const rank = likenesses.findIndex((likeness) =>
         forms.some((typed) => keys.some((name) => LIKENESSES[likeness](typed, name))),
       );
-      groups[rank]?.push(item);
+      if (rank < 0) continue;
+      // Names that are only begun keep the order of the mushaf.
+      const distances =
+        likenesses[rank] === 'begun'
+          ? [0]
+          : forms.flatMap((typed) => keys.map((name) => editDistance(typed.spelling, name.spelling)));
+      groups[rank]!.push({ item, distance: Math.min(...distances) });
     }
-    return groups;
+    return groups.map((group) => group.sort((one, other) => one.distance - other.distance).map(({ item }) => item));
   };
 }
 
 /** The likely items, surest first or, if there is none, the best guesses. */
 export function bestNamed<Item>(find: NameFinder<Item>, words: string): Item[] {
-  const likely = find(words, ['same', 'alike', 'begun']).flat();
+  const [same = [], begun = [], alike = []] = find(words, ['same', 'begun', 'alike']);
+  const likely =
+    same.length > 0 ? [...same, ...begun] : words.length < SURE_LENGTH ? [...begun, ...alike] : [...alike, ...begun];
   if (likely.length > 0) return likely;
   return find(words, ['unvowelled', 'begunAlike', 'within', 'mistyped']).flat();
 }

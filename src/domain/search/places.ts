@@ -1,9 +1,9 @@
 import { parseAyahKey } from '../quran/ayah';
-import { JUZ_COUNT } from '../quran/divisions';
+import { JUZ_COUNT, quarterRange } from '../quran/divisions';
 import { goToAyah, goToPage, type GoTo } from '../quran/go-to';
 import { SURAHS, type Surah } from '../quran/surah';
 import { juzNamed, surahsNamed } from './index-filter';
-import { bestNamed, nameFinder, type NameFinder } from './name-matching';
+import { bestNamed, nameFinder, SURE_LENGTH, type NameFinder } from './name-matching';
 import { NAMED_AYAHS } from './other-names';
 import { typedPlace, type TypedPlace } from './typed-place';
 
@@ -15,7 +15,7 @@ export type Place =
   | Readonly<{ kind: 'no-such-juz' }>;
 
 const MOST_NAMED = 3;
-const FEWEST_LETTERS = 3;
+const HIZB_COUNT = 60;
 
 const ayahsNamed = nameFinder(NAMED_AYAHS, ({ names }) => names);
 
@@ -40,6 +40,8 @@ function surest<Item>(find: NameFinder<Item>, name: string): Item[] {
 function byNumber({ labels, numbers: [first, second] }: TypedPlace): Place[] {
   if (first === undefined) return [];
   if (labels.includes('juz')) return [toJuz(first)];
+  if (labels.includes('hizb'))
+    return first >= 1 && first <= HIZB_COUNT ? [{ kind: 'ayah', ayah: quarterRange(first * 4 - 3).first }] : [];
   if (labels.includes('page')) return [goToPage(first)];
   const isAyahFirst = labels.includes('ayah') && labels.indexOf('ayah') < labels.indexOf('surah');
   if (second !== undefined) return [isAyahFirst ? goToAyah(second, first) : goToAyah(first, second)];
@@ -62,12 +64,17 @@ function byName({ labels, name, numbers }: TypedPlace): Place[] {
   // Without the word "surah" the query is as likely a word of the text, so no guesses are made.
   const surahs = labels.includes('surah')
     ? surest(surahsNamed, name)
-    : surahsNamed(name, name.length < FEWEST_LETTERS ? ['same'] : ['same', 'alike', 'begun']).flat();
+    : (surahsNamed(name, name.length < SURE_LENGTH ? ['same'] : ['same', 'alike', 'begun']).find(
+        (group) => group.length > 0,
+      ) ?? []);
   return [...surahs.map(({ number }) => toSurah(number)), ...ayahs];
 }
 
 /** What `2:255`, `baqarah 255`, `yaseen`, `juz 30`, `page 50` or `ayat al-kursi` refers to. */
 export function placesFor(query: string): Place[] {
   const typed = typedPlace(query);
-  return existing(typed.name === '' ? byNumber(typed) : byName(typed)).slice(0, MOST_NAMED);
+  return existing(typed.name === '' || typed.labels.includes('page') ? byNumber(typed) : byName(typed)).slice(
+    0,
+    MOST_NAMED,
+  );
 }

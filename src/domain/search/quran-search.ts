@@ -40,9 +40,13 @@ export function quranSearch({ ordinary, mushaf, alignments }: QuranIndex): TextS
     const pasted = (): Hits => (hasVowelMarks(query) ? inMushaf(foldArabic(query)) : NO_HITS);
     const anySpelling = (word: string): Hits => inAny(spellingsOf(word).map(inOrdinary));
     const scattered = (): Hits => (words.length > 1 ? withEvery(words, anySpelling) : NO_HITS);
+    // Two words that the Quran has, such as موسى فرعون, are more likely two subjects than one misspelt phrase.
+    const isPair = (): boolean => words.length === 2 && words.every((word) => inOrdinary(word).ranks[0]!.length > 0);
     return firstFound([
       ['exact', () => inAny([...spellings.map(inOrdinary), pasted()])],
+      ['scattered', () => (isPair() ? scattered() : NO_HITS)],
       ['close', () => ignoringAlifs(standard)],
+      ['close', () => inOrdinary(standard.replace(/ا(?= |$)/g, 'ي'))],
       ['close', () => inMushaf(typed)],
       ['close', () => byConsonants(standard)],
       ['scattered', scattered],

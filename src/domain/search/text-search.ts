@@ -19,4 +19,4 @@ export function firstFound(attempts: readonly (readonly [Fit, () => Hits])[]): F
   return undefined;
 }
 
-export const fitsBetter = (one: Found, other: Found): boolean => FITS.indexOf(one.fit) < FITS.indexOf(other.fit);
+export const byFit = (one: Found, other: Found): number => FITS.indexOf(one.fit) - FITS.indexOf(other.fit);

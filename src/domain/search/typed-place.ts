@@ -7,6 +7,7 @@ const LABELS = {
   ayah: /^(aa?y(ah?|a?at|eti?|[ae]t[ue]l?)|verse[st]?|(ال)?اي[هت])$/,
   juz: /^([jc]u[zs]+u?|juzuk|(si)?paa?rah?|(ال)?ج[زذ][ءو]?|س?ي?پاره)$/,
   page: /^(p|pg|page|hal|halaman|sayfa|safh?ah?|(ال)?صفحه)$/,
+  hizb: /^(hizb|(ال)?حزب)$/,
   filler: /^(no|number|nomor|ke|the|of|رقم|نمبر)$/,
 };
 
@@ -20,16 +21,13 @@ const labelOf = (word: string): Label | undefined =>
 /** Takes apart such as "Surah Al-Baqarah, ayah ٢٥٥" into its labels, its name and its numbers. */
 export function typedPlace(query: string): TypedPlace {
   const text = toWesternDigits(query);
-  const words = nameWords(text.replace(/\bq\.s\b/i, 'qs'))
+  const words = nameWords(text.replace(/\bq\.s\b|\bq(ur.?an)?(?=\W*\d)/i, 'qs '))
     .split(' ')
     .filter(Boolean);
-  return {
-    labels: words.flatMap((word) => labelOf(word) ?? []),
-    name: words
-      .filter((word) => !labelOf(word))
-      .join(' ')
-      // The izafat of "Surah-e-Yaseen".
-      .replace(/^[ei] /, ''),
-    numbers: (text.match(/\d+/g) ?? []).map(Number),
-  };
+  const numbers = (text.match(/\d+/g) ?? []).map(Number);
+  // "Hal" is a page before a number, and otherwise the start of Hal Ata.
+  const labels = words.map(labelOf).map((label) => (label === 'page' && numbers.length === 0 ? undefined : label));
+  const name = words.filter((_, index) => !labels[index]).join(' ');
+  // The izafat of "Surah-e-Yaseen" is no part of the name.
+  return { labels: labels.flatMap((label) => label ?? []), name: name.replace(/^[ei] /, ''), numbers };
 }

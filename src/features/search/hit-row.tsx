@@ -25,14 +25,15 @@ const SIZE_SHARE = 0.85;
 
 type Props = Readonly<{ ayah: AyahId; result?: Result }>;
 
-/** An ayah with the words that a result matched in it. It opens the reader there. */
+/** An ayah with the words that a result matched or, with no result, the whole of it. It opens the reader there. */
 export const HitRow = memo(function HitRow({ ayah, result }: Props): ReactNode {
   const { t } = useLingui();
   const size = Math.round(useAtomValue(arabicSizeAtom) * SIZE_SHARE);
   const translation = useAtomValue(activeTranslationAtom);
   const words = useMemo(() => result?.wordsIn(ayah) ?? [], [result, ayah]);
   const arabicWords = result?.source === 'quran' ? words.map((word) => word + 1) : [];
-  const excerpt = excerptAround(arabicWords, (useAyahData(ayah)?.forms.length ?? 1) - 1);
+  const data = useAyahData(ayah);
+  const excerpt = result && data && excerptAround(arabicWords, data.forms.length - 1);
   const marking: Marking = {
     includes: ({ word }) => arabicWords.includes(word),
     tone: 'highlight',
@@ -59,7 +60,9 @@ export const HitRow = memo(function HitRow({ ayah, result }: Props): ReactNode {
       {result && result.source !== 'quran' ? (
         <MarkedTranslation translation={result.source} ayah={ayah} words={words} />
       ) : (
-        translation && <TranslationText translation={translation} ayah={ayah} tone="muted" numberOfLines={2} />
+        translation && (
+          <TranslationText translation={translation} ayah={ayah} tone="muted" numberOfLines={result && 2} />
+        )
       )}
     </Touchable>
   );

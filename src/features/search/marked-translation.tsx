@@ -2,15 +2,15 @@ import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { Text as Span } from 'react-native';
 import { ayahRef, type AyahId } from '@/domain/quran/ayah';
-import { groupOf, type TranslationId } from '@/domain/quran/translations';
-import { markedPieces } from '@/domain/search/translation-folding';
+import { groupOf } from '@/domain/quran/translations';
+import { markedPieces, type SearchedText } from '@/domain/search/translation-folding';
 import { useCached } from '@/services/lazy-cache';
 import { translationSizeAtom } from '@/services/text-size';
 import { translationTexts } from '@/services/translations';
 import { Text } from '@/ui/text';
 import { useTheme } from '@/ui/theme';
 
-type Props = Readonly<{ translation: TranslationId; ayah: AyahId; words: readonly number[] }>;
+type Props = Readonly<{ translation: SearchedText; ayah: AyahId; words: readonly number[] }>;
 
 export function MarkedTranslation({ translation, ayah, words }: Props): ReactNode {
   const mark = { backgroundColor: useTheme().colors.highlight };
@@ -21,7 +21,7 @@ export function MarkedTranslation({ translation, ayah, words }: Props): ReactNod
   const { text, first, last } = groupOf(texts, ayah);
   const from = ayahRef(ayah).ayah;
   return (
-    <Text language={translation} size={size}>
+    <Text language={translation === 'translit' ? 'en' : translation} size={size}>
       {first < last && `(${from}–${from + last - first}) `}
       {markedPieces(text, translation, words).map((piece, index) =>
         piece.isMatch ? (

@@ -9,6 +9,7 @@ import { PlaceRow } from './place-row';
 import { ResultSummary } from './result-summary';
 import { SearchTips } from './search-tips';
 import type { Source } from './searches';
+import { SourceChoice } from './source-choice';
 import { useSearch } from './use-search';
 
 type Props = Readonly<{ query: string; onSuggest: (query: string) => void }>;
@@ -28,6 +29,7 @@ export const SearchResults = memo(function SearchResults({ query, onSuggest }: P
     );
   }
   const isPlaceAlone = places.length > 0 && !result;
+  const namedAyahs = places.filter(({ kind }) => kind === 'ayah').length;
   return (
     <List
       ref={list}
@@ -41,10 +43,15 @@ export const SearchResults = memo(function SearchResults({ query, onSuggest }: P
       ItemSeparatorComponent={Divider}
       ListHeaderComponent={
         <>
+          {isPlaceAlone && namedAyahs > 0 && <ResultSummary count={namedAyahs} />}
           {places.map((place, index) => (
             <PlaceRow key={index} place={place} />
           ))}
-          {results && !isPlaceAlone && <ResultSummary results={results} shown={result} onChoose={choose} />}
+          {results && !isPlaceAlone && (
+            <ResultSummary count={result?.ayahs.length ?? 0} fit={result?.fit}>
+              {results.length > 1 && <SourceChoice results={results} value={result?.source} onChange={choose} />}
+            </ResultSummary>
+          )}
         </>
       }
       ListEmptyComponent={isPlaceAlone ? null : results ? <NoHits /> : <Loading />}

@@ -1,18 +1,19 @@
 import { assets } from '@content/search/assets';
 import { bundledFile } from '@/device/bundled-file';
-import type { TranslationId } from '@/domain/quran/translations';
 import { quranSearch, type QuranIndex } from '@/domain/search/quran-search';
-import { translationSearch } from '@/domain/search/translation-search';
+import type { TextSearch } from '@/domain/search/text-search';
+import type { SearchedText } from '@/domain/search/translation-folding';
+import { translationSearch, transliterationSearch } from '@/domain/search/translation-search';
 import { lazyCache } from '@/services/lazy-cache';
 import { translationTexts } from '@/services/translations';
 
-export type Source = 'quran' | TranslationId;
+export type Source = 'quran' | SearchedText;
 
-/** The Quran's search and one translation's. */
-export const searches = lazyCache(
-  async (source: Source) =>
-    source === 'quran'
-      ? quranSearch(await bundledFile.json<QuranIndex>(assets.quran))
-      : translationSearch(await translationTexts.load(source), source),
-  2,
-);
+async function load(source: Source): Promise<TextSearch> {
+  if (source === 'quran') return quranSearch(await bundledFile.json<QuranIndex>(assets.quran));
+  const texts = await translationTexts.load(source);
+  return source === 'translit' ? transliterationSearch(texts) : translationSearch(texts, source);
+}
+
+/** There is room for the Quran's, one translation's and the transliteration's. */
+export const searches = lazyCache(load, 3);

@@ -6,7 +6,7 @@ import { align } from './align';
 import { ordinaryWords } from './ordinary-text';
 
 /** Not before أختها (7:38), where لعنت is a verb. */
-const OPEN_TA = new RegExp(`(?<=^| )([وفب]*(?:${OPEN_TA_NOUNS}))ت(?= |$)(?! اختها)`, 'g');
+const OPEN_TA = new RegExp(`(?<=^| )([وفبل]*(?:${OPEN_TA_NOUNS}))ت(?= |$)(?! اختها)`, 'g');
 
 export function quranIndex(): QuranIndex {
   const ordinary = ordinaryWords().map((words) => words.map(foldArabic));

@@ -30,8 +30,8 @@ const HAMZA_BEFORE_WAW = /[ؤئء]و/g;
 export function spellingsOf(query: string): string[] {
   // These two would match other words once their hamza is off its seat.
   const typed = arabicWords(query)
-    .replace(/شي?ئ(?= |$)/g, 'شيء')
-    .replace(/مئ(?=ه|تين)/g, 'مائ');
+    .replace(/(^| )([وفبل]?(?:ال)?)شي?ئ(?= |$)/g, '$1$2شيء')
+    .replace(/(^| )([وفبل]?(?:ال)?)مئ(?=ه|تين)/g, '$1$2مائ');
   const respelt = RESPELLINGS.reduce((text, [pattern, standard]) => text.replace(pattern, standard), typed);
   const reseated =
     respelt.search(HAMZA_BEFORE_WAW) < 0

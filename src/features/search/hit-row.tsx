@@ -1,44 +1,29 @@
-import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { useAtomValue } from 'jotai';
-import { memo, useMemo, type ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ayahRef, type AyahId } from '@/domain/quran/ayah';
+import { ayahRef } from '@/domain/quran/ayah';
 import { ayahLink } from '@/domain/quran/links';
 import { pageOf } from '@/domain/quran/pages';
-import { excerptAround } from '@/domain/search/excerpt';
-import type { Marking } from '@/parts/bands';
-import { QuranText } from '@/parts/quran-text';
 import { TranslationText } from '@/parts/translation-text';
-import { useAyahData } from '@/services/mushaf';
+import { useLocale } from '@/services/locale';
 import { ayahName, pageName } from '@/services/quran-names';
-import { arabicSizeAtom } from '@/services/text-size';
 import { activeTranslationAtom } from '@/services/translations';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
+import { HitArabic, type Hit } from './hit-arabic';
 import { MarkedTranslation } from './marked-translation';
-import type { Result } from './use-search';
 
-/** Results are for scanning, so their Arabic is a little smaller than the reader's. */
-const SIZE_SHARE = 0.85;
-
-type Props = Readonly<{ ayah: AyahId; result?: Result }>;
-
-/** An ayah with the words that a result matched or, with no result, the whole of it. It opens the reader there. */
-export const HitRow = memo(function HitRow({ ayah, result }: Props): ReactNode {
-  const { t } = useLingui();
-  const size = Math.round(useAtomValue(arabicSizeAtom) * SIZE_SHARE);
+/** An ayah among the results. It opens the reader there. */
+export const HitRow = memo(function HitRow(hit: Hit): ReactNode {
+  // The names below follow the language.
+  useLocale();
+  const { ayah, result } = hit;
   const translation = useAtomValue(activeTranslationAtom);
-  const words = useMemo(() => result?.wordsIn(ayah) ?? [], [result, ayah]);
-  const arabicWords = result?.source === 'quran' ? words.map((word) => word + 1) : [];
-  const data = useAyahData(ayah);
-  const excerpt = result && data && excerptAround(arabicWords, data.forms.length - 1);
-  const marking: Marking = {
-    includes: ({ word }) => arabicWords.includes(word),
-    tone: 'highlight',
-    testID: 'search-mark',
-  };
+  // Drawing is most of a row's cost, so it follows the rest, and yields to the next key.
+  const drawn = useDeferredValue<Hit | null>(hit, null);
+  const isStale = drawn?.ayah !== ayah;
   const ref = ayahRef(ayah);
 
   return (
@@ -55,10 +40,11 @@ export const HitRow = memo(function HitRow({ ayah, result }: Props): ReactNode {
           {pageName(pageOf(ayah))}
         </Text>
       </View>
-      <QuranText ayah={ayah} size={size} {...excerpt} markings={[marking]} />
-      {excerpt && <Text variant="caption" tone="goldInk">{t`Part of a longer ayah`}</Text>}
+      <View aria-hidden={isStale} style={[!drawn && styles.awaited, isStale && styles.stale]}>
+        {drawn && <HitArabic {...drawn} />}
+      </View>
       {result && result.source !== 'quran' ? (
-        <MarkedTranslation translation={result.source} ayah={ayah} words={words} />
+        <MarkedTranslation translation={result.source} ayah={ayah} words={result.wordsIn(ayah)} />
       ) : (
         translation && (
           <TranslationText translation={translation} ayah={ayah} tone="muted" numberOfLines={result && 2} />
@@ -71,4 +57,6 @@ export const HitRow = memo(function HitRow({ ayah, result }: Props): ReactNode {
 const styles = StyleSheet.create({
   hit: { gap: space.xs, paddingHorizontal: space.lg, paddingVertical: space.md },
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', justifyContent: 'space-between' },
+  awaited: { height: 100 },
+  stale: { opacity: 0 },
 });

@@ -35,10 +35,11 @@ export const SearchResults = memo(function SearchResults({ query, onSuggest }: P
       ref={list}
       data={result?.ayahs ?? []}
       extraData={result}
-      keyExtractor={String}
+      // By position, so that a new result reuses the rows and their canvases.
+      keyExtractor={(_, index) => String(index)}
       renderItem={({ item }) => result && <HitRow ayah={item} result={result} />}
       estimatedItemSize={220}
-      drawDistance={120}
+      drawDistance={60}
       maintainVisibleContentPosition={false}
       ItemSeparatorComponent={Divider}
       ListHeaderComponent={

@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { MAX_QUERY_LENGTH } from '@/domain/search/text-search';
 import { useLocale } from '@/services/locale';
 import { Screen } from '@/ui/screen';
@@ -14,7 +14,6 @@ export function SearchScreen(): ReactNode {
   // A link that brings a query is opened to read results, which a keyboard would cover.
   const [startsEmpty] = useState(text === '');
   const isTooLong = text.length > MAX_QUERY_LENGTH;
-  const query = useDeferredValue(text.trim());
 
   return (
     <Screen
@@ -31,7 +30,7 @@ export function SearchScreen(): ReactNode {
         />
       }
     >
-      {!isTooLong && query.length <= MAX_QUERY_LENGTH && <SearchResults query={query} onSuggest={setText} />}
+      {!isTooLong && <SearchResults query={text.trim()} onSuggest={setText} />}
     </Screen>
   );
 }

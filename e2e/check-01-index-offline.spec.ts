@@ -24,17 +24,21 @@ test('offline, Juz 30 in the index opens its start page with 15 lines, and searc
     .first()
     .evaluate((canvas: HTMLCanvasElement) => {
       const { width, height } = canvas;
-      const { data } = canvas.getContext('2d').getImageData(0, 0, width, height);
+      const copy = new OffscreenCanvas(width, height).getContext('2d');
+      copy.drawImage(canvas, 0, 0);
+      const { data } = copy.getImageData(0, 0, width, height);
       const pixelsOf = (row) => Array.from({ length: width }, (_, column) => (row * width + column) * 4);
-      // Opaque and dark, which leaves out the gold of the surah's frame.
+      // Opaque and dark, which leaves out the gold ornaments.
       const inkIn = (row) => pixelsOf(row).filter((at) => data[at + 3] > 128 && data[at] < 80).length;
       // Letters join along a baseline, so each line of writing is a peak of ink, well apart from the next.
+      // The rules of the surah's frame are no writing.
       const rows = Array.from({ length: height }, (_, row) => ({ row, ink: inkIn(row) })).sort(
         (one, other) => other.ink - one.ink,
       );
       const peaks = [];
       for (const { row, ink } of rows) {
-        if (ink > width / 25 && peaks.every((peak) => Math.abs(peak - row) > height / 22)) peaks.push(row);
+        const isRule = ink > width * 0.65;
+        if (!isRule && ink > width / 25 && peaks.every((peak) => Math.abs(peak - row) > height / 19)) peaks.push(row);
       }
       return peaks.length;
     });

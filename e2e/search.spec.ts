@@ -26,6 +26,16 @@ test('thousands of hits are counted, and only a few drawn', async ({ page }) => 
   expect(await page.getByTestId(/^search-hit-/).count()).toBeLessThan(30);
 });
 
+test('the last of many hits can be reached', async ({ page }) => {
+  await page.goto(`/search?q=${encodeURIComponent('الصلاة')}`);
+  await expect(page.getByTestId('search-count')).toHaveText('61');
+  await page.mouse.move(195, 500);
+  await expect(async () => {
+    await page.mouse.wheel(0, 30_000);
+    await expect(page.getByTestId('search-hit-20-132')).toBeAttached({ timeout: 500 });
+  }).toPass();
+});
+
 test('a reference leads to its ayah', async ({ page }) => {
   await page.goto('/search?q=baqarah%20255');
   await page.getByTestId('search-hit-2-255').click();

@@ -1,5 +1,4 @@
-import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { memo, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { Divider } from '@/ui/divider';
 import { List, type ListRef } from '@/ui/list';
 import { Loading } from '@/ui/loading';
@@ -10,7 +9,9 @@ import { ResultSummary } from './result-summary';
 import { SearchTips } from './search-tips';
 import type { Source } from './searches';
 import { SourceChoice } from './source-choice';
-import { useSearch } from './use-search';
+import { useSearch, type Result } from './use-search';
+
+const FIRST_ROWS = 30;
 
 type Props = Readonly<{ query: string; onSuggest: (query: string) => void }>;
 
@@ -21,19 +22,20 @@ export const SearchResults = memo(function SearchResults({ query, onSuggest }: P
   const list = useRef<ListRef>(null);
   useEffect(() => void list.current?.scrollToOffset({ offset: 0, animated: false }), [result]);
 
-  if (query === '') {
-    return (
-      <ScrollView keyboardShouldPersistTaps="handled">
-        <SearchTips onSuggest={onSuggest} />
-      </ScrollView>
-    );
-  }
+  // The list measures out all that it is given, so it gets the rest only once it is scrolled.
+  const [scrolled, setScrolled] = useState<Result>();
+  const ayahs = useMemo(
+    () => result?.ayahs.slice(0, scrolled === result ? undefined : FIRST_ROWS) ?? [],
+    [result, scrolled],
+  );
+
   const isPlaceAlone = places.length > 0 && !result;
   const namedAyahs = places.filter(({ kind }) => kind === 'ayah').length;
   return (
     <List
       ref={list}
-      data={result?.ayahs ?? []}
+      data={ayahs}
+      onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && setScrolled(result)}
       extraData={result}
       // By position, so that a new result reuses the rows and their canvases.
       keyExtractor={(_, index) => String(index)}
@@ -48,14 +50,16 @@ export const SearchResults = memo(function SearchResults({ query, onSuggest }: P
           {places.map((place, index) => (
             <PlaceRow key={index} place={place} />
           ))}
-          {results && !isPlaceAlone && (
+          {results && query !== '' && !isPlaceAlone && (
             <ResultSummary count={result?.ayahs.length ?? 0} fit={result?.fit}>
               {results.length > 1 && <SourceChoice results={results} value={result?.source} onChange={choose} />}
             </ResultSummary>
           )}
         </>
       }
-      ListEmptyComponent={isPlaceAlone ? null : results ? <NoHits /> : <Loading />}
+      ListEmptyComponent={
+        query === '' ? <SearchTips onSuggest={onSuggest} /> : isPlaceAlone ? null : results ? <NoHits /> : <Loading />
+      }
     />
   );
 });

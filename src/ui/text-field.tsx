@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { textScale } from './font-scale';
 import { Icon } from './icon';
 import { Text } from './text';
 import { radius, space, TOUCH_SIZE, useTheme } from './theme';
@@ -34,7 +35,12 @@ export function TextField({ label, hideLabel, hint, error, icon, action, style, 
           placeholderTextColor={colors.muted}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           {...input}
-          style={[styles.input, input.multiline && styles.multiline, { color: colors.ink }, style]}
+          style={[
+            styles.input,
+            input.multiline && styles.multiline,
+            { color: colors.ink, fontSize: 16 * textScale() },
+            style,
+          ]}
         />
         {action}
       </View>
@@ -51,6 +57,6 @@ const styles = StyleSheet.create({
   field: { gap: space.xs },
   box: { flexDirection: 'row', alignItems: 'center', borderWidth: 1, borderRadius: radius.md },
   icon: { paddingStart: space.md },
-  input: { flex: 1, minWidth: 0, minHeight: TOUCH_SIZE, padding: space.md, fontSize: 16, borderRadius: radius.md },
+  input: { flex: 1, minWidth: 0, minHeight: TOUCH_SIZE, padding: space.md, borderRadius: radius.md },
   multiline: { minHeight: 96, textAlignVertical: 'top' },
 });

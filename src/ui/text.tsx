@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 import { directionOf } from '@/domain/language';
 import { directionProps, TEXT_ALIGN } from './direction-props';
+import { textScale } from './font-scale';
 import { useTheme, type Colors } from './theme';
 
 const VARIANTS = {
@@ -36,7 +37,7 @@ export function Text(props: TextProps): ReactNode {
   const spoken = language ?? (script ? FACES[script].language : theme.language);
   const face = script ? FACES[script] : spoken === 'ur' && variant !== 'display' ? FACES.urdu : undefined;
   const { size: variantSize, weight, leading } = VARIANTS[variant];
-  const fontSize = size ?? variantSize;
+  const fontSize = (size ?? variantSize) * textScale(rest.maxFontSizeMultiplier);
   const directed = directionProps(directionOf(spoken), spoken);
   const look: TextStyle = {
     color: theme.colors[tone],

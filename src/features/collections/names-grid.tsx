@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { arabicText, type CollectionItem } from '@/domain/collections/item';
 import { useLocale } from '@/services/locale';
 import { arabicSizeAtom } from '@/services/text-size';
+import { useFontScale } from '@/ui/font-scale';
 import { List } from '@/ui/list';
 import { Star } from '@/ui/star';
 import { Text } from '@/ui/text';
@@ -51,7 +52,8 @@ export function NamesGrid({ items }: Readonly<{ items: readonly CollectionItem[]
   const [shown, show] = useState<CollectionItem>();
   // A sheet lies above every screen, so it steps aside while its ayah is open in the reader.
   const isFocused = useIsFocused();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const tileWidth = Math.max(TILE_WIDTH * fontScale, TILE_WIDTH_IN_EM * useAtomValue(arabicSizeAtom));
   const columns = Math.max(1, Math.floor((Math.min(width, COLUMN_WIDTH) - 2 * space.lg) / tileWidth));
   const rows = items.flatMap((_, index) => (index % columns === 0 ? [items.slice(index, index + columns)] : []));

@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useFontScale } from '@/ui/font-scale';
 import { Icon } from '@/ui/icon';
 import { Star } from '@/ui/star';
 import { Text } from '@/ui/text';
@@ -11,7 +12,8 @@ import { TILES } from './destinations';
 
 export function Tiles(): ReactNode {
   const { t } = useLingui();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const room = Math.min(width, COLUMN_WIDTH) / fontScale;
   const columns = room >= 600 ? 5 : room >= 280 ? 3 : room >= 200 ? 2 : 1;
   return (

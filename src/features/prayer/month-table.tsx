@@ -1,11 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Day } from '@/domain/prayer/day';
 import { TIME_NAMES } from '@/domain/prayer/prayers';
 import type { Timetable } from '@/domain/prayer/timetable';
 import { useLocale } from '@/services/locale';
 import { timeName } from '@/services/prayer/names';
+import { useFontScale } from '@/ui/font-scale';
 import { Text } from '@/ui/text';
 import { space, useTheme } from '@/ui/theme';
 import { dayText } from './wording';
@@ -19,7 +20,7 @@ export function MonthTable({ timetable, days, today }: Props): ReactNode {
   const { t } = useLingui();
   const { colors } = useTheme();
   const { formatTime } = useLocale();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
 
   function dayRow(day: Day): ReactNode {
     const { times, estimated } = timetable.on(day);

@@ -43,7 +43,7 @@ const tests = ['**/*.test.*', '**/__mocks__/**', 'test/**'];
 
 module.exports = defineConfig([
   expo,
-  { ignores: ['dist', '.build', '.expo', 'assets/content', 'android', 'ios'] },
+  { ignores: ['dist', 'packed', '.build', '.expo', 'assets/content', 'android', 'ios'] },
   { settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] } },
   { files: ['**/*.cjs'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {

@@ -5,7 +5,7 @@ const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('dat', 'wasm');
 // The address is written into the code, which Metro would otherwise take from its cache.
 config.cacheVersion = process.env.EXPO_PUBLIC_AUDIO_URL ?? '';
-config.resolver.blockList = [config.resolver.blockList, /[/\\](\.build|audio-library)[/\\]/].flat();
+config.resolver.blockList = [config.resolver.blockList, /[/\\](\.build|audio-library|packed)[/\\]/].flat();
 
 config.resolver.resolveRequest = (context, name, platform) => {
   // WatermelonDB runs on expo-sqlite in place of its own native code; see docs/storage.md.

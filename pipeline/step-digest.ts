@@ -1,9 +1,9 @@
 import { buildSync } from 'esbuild';
 import { createHash } from 'node:crypto';
-import { readdirSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join, relative } from 'node:path';
 
-/** A digest of all that a step's output depends on: its folder, what it imports, and its packages' versions. */
+/** A digest of all that a step's output depends on: its folders in `pipeline` and `data`, what it imports, and its packages' versions. */
 export function stepDigest(name: string): string {
   const { inputs } = buildSync({
     entryPoints: [`pipeline/${name}/step.ts`],
@@ -14,7 +14,9 @@ export function stepDigest(name: string): string {
     write: false,
     metafile: true,
   }).metafile;
-  const ownFiles = readdirSync(join('pipeline', name), { recursive: true, withFileTypes: true })
+  const ownFiles = [join('pipeline', name), join('data', name)]
+    .filter((folder) => existsSync(folder))
+    .flatMap((folder) => readdirSync(folder, { recursive: true, withFileTypes: true }))
     .filter((entry) => entry.isFile() && !entry.name.includes('.test.'))
     .map((entry) => relative('.', join(entry.parentPath, entry.name)));
 

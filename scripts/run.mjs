@@ -13,6 +13,10 @@ function run(program, ...programArgs) {
   if (status !== 0) process.exit(status ?? 1);
 }
 
+// npm runs `prepare` on every install in a checkout too. Only packing, or an install from git, needs the build.
+const isPacking = ['pack', 'publish'].includes(process.env.npm_command) || process.env._PACOTE_NO_PREPARE_;
+if (command === 'pack' && !isPacking) process.exit(0);
+
 process.env.EXPO_NO_TELEMETRY ??= '1';
 if (changedAt('node_modules/.package-lock.json') < changedAt('package-lock.json')) {
   run('npm', 'ci', '--ignore-scripts', '--include=dev');

@@ -11,7 +11,10 @@ import { Text } from '@/ui/text';
 import { space, useTheme } from '@/ui/theme';
 import { dayText } from './wording';
 
-const LEAST_WIDTH = 350;
+const LEAST_WIDTH = 320;
+
+/** As in a printed timetable, the column says whether it is morning or evening. */
+const withoutPeriod = (time: string): string => /[\d٠-٩]+[:.][\d٠-٩]+/.exec(time)?.[0] ?? time;
 
 type Props = Readonly<{ timetable: Timetable; days: readonly Day[]; today: Day }>;
 
@@ -33,7 +36,7 @@ export function MonthTable({ timetable, days, today }: Props): ReactNode {
         </Text>
         {TIME_NAMES.map((name) => (
           <Text key={name} role="cell" variant="caption" align="center" style={styles.cell}>
-            {formatTime(times[name], timetable.timeZone) + (estimated.includes(name) ? '*' : '')}
+            {withoutPeriod(formatTime(times[name], timetable.timeZone)) + (estimated.includes(name) ? '*' : '')}
           </Text>
         ))}
       </View>

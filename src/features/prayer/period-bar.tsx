@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/ui/icon-button';
 import { Text } from '@/ui/text';
+import { space } from '@/ui/theme';
 
 type Props = Readonly<{
   title: string;
@@ -31,4 +32,7 @@ export function PeriodBar({ title, subtitle, previousLabel, nextLabel, onStep }:
   );
 }
 
-const styles = StyleSheet.create({ bar: { flexDirection: 'row', alignItems: 'center' }, dates: { flex: 1 } });
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center' },
+  dates: { flex: 1, paddingVertical: space.sm },
+});

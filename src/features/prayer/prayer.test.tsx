@@ -16,7 +16,7 @@ async function pass(ms) {
 }
 
 async function press(element) {
-  await fireEvent.press(element);
+  await act(async () => fireEvent.press(element));
   await settle();
 }
 
@@ -24,6 +24,13 @@ async function typePlace(latitude, longitude) {
   fireEvent.changeText(screen.getByLabelText('Latitude'), latitude);
   fireEvent.changeText(screen.getByLabelText('Longitude'), longitude);
   await press(screen.getByText('Save location'));
+}
+
+async function setMethod(method) {
+  const { store } = require('@/services/store');
+  const { prayerSettingsAtom } = require('@/services/prayer/settings');
+  await act(async () => store.set(prayerSettingsAtom, (settings) => ({ ...settings, method })));
+  await settle();
 }
 
 async function openInLondon() {
@@ -76,7 +83,10 @@ test('the Fajr bell schedules seven reminders, once, which follow a journey and 
   expect(before.map(({ id }) => id.slice(8, 10))).toEqual(['23', '24', '25', '26', '27', '28', '29']);
   await press(screen.getByLabelText('Next day'));
   expect(before[0].title).toBe(`Fajr at ${screen.getByTestId('time-fajr').props.children}`);
-  expect(Math.abs(before[5].at - Date.parse('2027-03-28T04:49+01:00'))).toBeLessThanOrEqual(60_000);
+
+  await setMethod('MWL');
+  expect(Math.abs(fajrs()[5].at - Date.parse('2027-03-28T04:49+01:00'))).toBeLessThanOrEqual(60_000);
+  await setMethod(null);
 
   const { reschedule } = require('@/services/reminders/scheduler');
   await act(() => Promise.all(Array.from({ length: 5 }, reschedule)));

@@ -1,4 +1,5 @@
 import type { soleInstance as native } from './sole-instance';
+import { prepareSqliteFiles } from './sqlite-files.web';
 
 const NAME = 'quran-reader-storage';
 const STEPPED_ASIDE = 'stepped-aside';
@@ -20,7 +21,7 @@ export const soleInstance: typeof native = {
         location.reload();
       };
       tabs.postMessage(claimedAt);
-      void navigator.locks.request(NAME, () => new Promise<never>(() => granted()));
+      void navigator.locks.request(NAME, () => new Promise<never>(() => granted(prepareSqliteFiles())));
     }),
   restart: () => location.reload(),
 };

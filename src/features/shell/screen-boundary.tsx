@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Component, type ReactNode } from 'react';
+import { soleInstance } from '@/device/sole-instance';
 import { Button } from '@/ui/button';
 import { Screen } from '@/ui/screen';
 import { StateMessage } from '@/ui/state-message';
@@ -22,16 +23,23 @@ function FailedScreen({ retry }: Readonly<{ retry: () => void }>): ReactNode {
   );
 }
 
-/** Keeps an error in one screen from taking down any other. */
-export class ScreenBoundary extends Component<Readonly<{ children: ReactNode }>, { hasFailed: boolean }> {
-  override state = { hasFailed: false };
+type State = Readonly<{ failure?: Readonly<{ error: unknown }> }>;
 
-  static getDerivedStateFromError(): { hasFailed: boolean } {
-    return { hasFailed: true };
+/** Keeps an error in one screen from taking down any other. */
+export class ScreenBoundary extends Component<Readonly<{ children: ReactNode }>, State> {
+  override state: State = {};
+
+  static getDerivedStateFromError(error: unknown): State {
+    return { failure: { error } };
   }
 
+  private readonly retry = (): void => {
+    // React remembers a screen whose code did not arrive, as after an update of the web app, until the page is loaded anew.
+    if ((this.state.failure?.error as Error | null)?.name === 'AsyncRequireError') soleInstance.restart();
+    else this.setState({ failure: undefined });
+  };
+
   override render(): ReactNode {
-    if (!this.state.hasFailed) return this.props.children;
-    return <FailedScreen retry={() => this.setState({ hasFailed: false })} />;
+    return this.state.failure ? <FailedScreen retry={this.retry} /> : this.props.children;
   }
 }

@@ -1,28 +1,41 @@
-import { t } from '@lingui/core/macro';
-import { atom } from 'jotai';
+import { quickStore } from '@/device/quick-store';
 import { soleInstance } from '@/device/sole-instance';
-import { showNotice } from '../notices';
-import { store } from '../store';
 import type { Connection } from './connection';
+import { reportFailedRead, setDatabaseState } from './problems';
 
-export type DatabaseState = 'opening' | 'open' | 'newer' | 'unreadable';
+/** The number of the file in use. It is raised when one is set aside, since a browser cannot rename SQLite's files. */
+const FILE_NUMBER = 'database-file';
+const STALLED_AFTER_MS = 15_000;
 
-export const databaseStateAtom = atom<DatabaseState>('opening');
-
+let claiming: Promise<void> | undefined;
 let opening: Promise<Connection | undefined> | undefined;
 let lastTurn: Promise<unknown> = Promise.resolve();
 
-/** WatermelonDB and SQLite load here, on first use, so that the first page does not wait for them. */
-async function open(): Promise<Connection | undefined> {
+function fileNumber(): number {
   try {
-    const [{ connect }] = await Promise.all([import('./connection'), soleInstance.claim(() => lastTurn)]);
-    const connection = await connect('quran-reader');
-    store.set(databaseStateAtom, connection === 'newer' ? 'newer' : 'open');
+    return Number(quickStore.get(FILE_NUMBER) ?? 1);
+  } catch {
+    // The first file is the one in use unless it too has failed.
+    return 1;
+  }
+}
+
+/** WatermelonDB and SQLite load here, on first use, so that the first page does not wait for them. */
+async function connectTo(number: number): Promise<Connection | 'newer'> {
+  const [{ connect }] = await Promise.all([import('./connection'), (claiming ??= soleInstance.claim(() => lastTurn))]);
+  return connect(number === 1 ? 'quran-reader' : `quran-reader-${number}`);
+}
+
+async function open(): Promise<Connection | undefined> {
+  const watch = setTimeout(() => setDatabaseState('stalled'), STALLED_AFTER_MS);
+  try {
+    const connection = await connectTo(fileNumber());
+    setDatabaseState(connection === 'newer' ? 'newer' : 'open');
     return connection === 'newer' ? undefined : connection;
   } catch (error) {
-    console.warn('The database did not open.', error);
-    store.set(databaseStateAtom, 'unreadable');
-    return undefined;
+    return reportFailedRead(error);
+  } finally {
+    clearTimeout(watch);
   }
 }
 
@@ -33,13 +46,21 @@ export function withDatabase<T>(work: (connection: Connection | undefined) => Pr
   return turn;
 }
 
-export function reportFailedSave(error: unknown): void {
-  console.warn('A change was not saved.', error);
-  const isFull = /full|quota|space/i.test(String(error));
-  showNotice({
-    isFailure: true,
-    message: isFull
-      ? t`That was not saved because the device’s storage is full. Free some space and try again.`
-      : t`That was not saved. Please try again, and check that the device has free space.`,
+export function reopenDatabase(): Promise<unknown> {
+  return withDatabase(() => (opening = open()));
+}
+
+/** Goes on in a new file, which `fill` prepares. The old one is left as it is, and stays in use if this fails. */
+export function moveToNewFile(fill: (fresh: Connection, old: Connection | undefined) => Promise<void>): Promise<void> {
+  return withDatabase(async (old) => {
+    // What kept it shut may have passed, and then there is nothing to leave behind.
+    if (!old && (await (opening = open()))) return;
+    const number = fileNumber() + 1;
+    const fresh = await connectTo(number);
+    if (fresh === 'newer') throw new Error('The next file is from a newer version too.');
+    await fill(fresh, old);
+    quickStore.set(FILE_NUMBER, String(number));
+    opening = Promise.resolve(fresh);
+    setDatabaseState('open');
   });
 }

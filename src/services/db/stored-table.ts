@@ -1,6 +1,7 @@
 import { atom, type Atom } from 'jotai';
 import { store } from '../store';
-import { reportFailedSave, withDatabase } from './database';
+import { withDatabase } from './database';
+import { databaseStateAtom, reportFailedRead, reportFailedSave } from './problems';
 import type { AnyRow, RowOf, Table, TableChange } from './table';
 
 export type StoredTable<Row> = Readonly<{
@@ -25,7 +26,7 @@ function applied(rows: readonly AnyRow[], { put = [], remove = [] }: TableChange
 /** Changes several tables, each named once, in one transaction. False means that nothing changed. */
 export function commit(changes: readonly TableChange[]): Promise<boolean> {
   return withDatabase(async (connection) => {
-    if (!connection) throw new Error('The database is not open.');
+    if (!connection || store.get(databaseStateAtom) !== 'open') throw new Error('The database is not open.');
     await connection.write(changes);
     const loaded = { ...store.get(loadedAtom) };
     for (const change of changes) {
@@ -40,16 +41,27 @@ export function commit(changes: readonly TableChange[]): Promise<boolean> {
   });
 }
 
-function load(table: Table): Promise<readonly AnyRow[]> {
+const tablesInUse = new Set<Table>();
+
+/** A table that cannot be read shows as empty, and the user is told. Nothing is written to such a database. */
+export function loadTable(table: Table, { afresh = false } = {}): Promise<readonly AnyRow[]> {
+  tablesInUse.add(table);
   return withDatabase(async (connection) => {
-    const rows = store.get(loadedAtom)[table.name] ?? (await connection?.read(table)) ?? [];
+    const known = store.get(loadedAtom)[table.name];
+    if (known && !afresh) return known;
+    const rows = (await connection?.read(table).catch(reportFailedRead)) ?? [];
     store.set(loadedAtom, (loaded) => ({ ...loaded, [table.name]: rows }));
     return rows;
   });
 }
 
+/** For when another database has taken the place of the one that they were read from. */
+export async function reloadTables(): Promise<void> {
+  await Promise.all([...tablesInUse].map((table) => loadTable(table, { afresh: true })));
+}
+
 export function storedTable<T extends Table>(table: T): StoredTable<RowOf<T>> {
-  const all = (): Promise<readonly RowOf<T>[]> => load(table) as Promise<readonly RowOf<T>[]>;
+  const all = (): Promise<readonly RowOf<T>[]> => loadTable(table) as Promise<readonly RowOf<T>[]>;
   const rowsAtom = atom(
     (get) => get(loadedAtom)[table.name] as readonly RowOf<T>[] | undefined,
     () => {},

@@ -1,0 +1,85 @@
+import { integer, minValue, number, pipe } from 'valibot';
+import { mergeBookmarks } from '@/domain/backup/merge';
+import { placeSchema } from '@/domain/prayer/place';
+import { dailyReminderSchema } from '@/domain/prayer/reminder-plan';
+import { ayahIdSchema } from '@/domain/quran/schemas';
+import { counterSchema } from '@/domain/tasbeeh';
+import { themeChoiceAtom } from '../appearance';
+import { chosenReciterIdAtom } from '../audio/reciters';
+import { loadBookmarks, toBookmarkRow } from '../bookmarks';
+import { sittingsAtom } from '../collections/sittings';
+import { bookmarksTable } from '../db/tables/bookmarks';
+import { favouritesTable } from '../db/tables/favourites';
+import { khatmPlansTable } from '../db/tables/khatm-plans';
+import { pageRevisionsTable } from '../db/tables/page-revisions';
+import { wordMistakesTable } from '../db/tables/word-mistakes';
+import { languageChoiceAtom } from '../locale';
+import { lastDrillAtom, repeatAtom, speedAtom } from '../player/settings';
+import { listeningPlaceAtom } from '../player/state';
+import { getPlace, setPlace } from '../prayer/place';
+import { prayerSettingsAtom } from '../prayer/settings';
+import { arabicViewAtom, readerViewAtom, tajweedOnAtom } from '../reader-view';
+import { lessonPlaceAtom, readingPlaceAtom, recentPlacesAtom } from '../reading-place';
+import { dailyRemindersAtom, prayerRemindersAtom } from '../reminders/wishes';
+import { activeCounterIdAtom, countersAtom } from '../tasbeeh';
+import { arabicSizeAtom, translationSizeAtom } from '../text-size';
+import { activeTranslationAtom, secondTranslationAtom, showTransliterationAtom } from '../translations';
+import { listPart, planFor, singlePart, tablePart, valuePart, type Part } from './part';
+
+const bookmarksPart: Part = {
+  name: bookmarksTable.name,
+  topic: 'bookmarks',
+  save: async () => ({ bookmarks: await loadBookmarks() }),
+  plan: async ({ bookmarks }) =>
+    planFor(mergeBookmarks(await loadBookmarks(), bookmarks, Date.now()), [], (merged) => ({
+      table: { table: bookmarksTable, put: merged.map(toBookmarkRow) },
+    })),
+};
+
+const placePart = singlePart('place', {
+  name: 'place',
+  schema: placeSchema,
+  get: getPlace,
+  write: (place) => ({ afterCommit: () => setPlace(place) }),
+});
+
+/** Everything that a backup holds. A test fails for any table or stored value that is neither here nor left out. */
+export const PARTS: readonly Part[] = [
+  bookmarksPart,
+  valuePart('reading', readingPlaceAtom),
+  valuePart('reading', lessonPlaceAtom),
+  valuePart('reading', recentPlacesAtom),
+  listPart('tasbeeh', countersAtom, counterSchema),
+  valuePart('tasbeeh', activeCounterIdAtom),
+  tablePart('devotions', favouritesTable),
+  valuePart('devotions', sittingsAtom),
+  tablePart('learning', wordMistakesTable, { ayahId: ayahIdSchema, word: pipe(number(), integer(), minValue(0)) }),
+  tablePart('learning', pageRevisionsTable),
+  tablePart('learning', khatmPlansTable),
+  placePart,
+  valuePart('prayer', prayerSettingsAtom),
+  valuePart('prayer', prayerRemindersAtom),
+  listPart('prayer', dailyRemindersAtom, dailyReminderSchema),
+  valuePart('listening', chosenReciterIdAtom),
+  valuePart('listening', speedAtom),
+  valuePart('listening', repeatAtom),
+  valuePart('listening', lastDrillAtom),
+  valuePart('listening', listeningPlaceAtom),
+  valuePart('settings', themeChoiceAtom),
+  valuePart('settings', languageChoiceAtom),
+  valuePart('settings', readerViewAtom),
+  valuePart('settings', arabicViewAtom),
+  valuePart('settings', tajweedOnAtom),
+  valuePart('settings', arabicSizeAtom),
+  valuePart('settings', translationSizeAtom),
+  valuePart('settings', activeTranslationAtom),
+  valuePart('settings', secondTranslationAtom),
+  valuePart('settings', showTransliterationAtom),
+];
+
+/** Tables and stored values that stay out, and why. */
+export const LEFT_OUT: Readonly<Record<string, string>> = {
+  settings: 'It mirrors the stored values, which go in one by one.',
+  audio_files: 'The queue belongs with the recordings on this device.',
+  'audio-catalogue': 'It is a copy of what the audio backend lists.',
+};

@@ -1,0 +1,76 @@
+const AT = Date.UTC(2026, 2, 1, 4, 30);
+
+/** A backup with something other than the default in every part, written out as the format's page describes it. */
+export const SAMPLE_BACKUP = {
+  app: 'offline-quran-reader',
+  version: 1,
+  bookmarks: [
+    {
+      kind: 'ayah',
+      ayah: '2:255',
+      note: 'آية الكرسي\n"<b>\' --',
+      tags: ['Hifz', 'دعاء'],
+      createdAt: '2026-03-01T04:30:00.000Z',
+    },
+    {
+      kind: 'ayah',
+      ayah: '59:22',
+      endAyah: '59:24',
+      note: 'Long. '.repeat(60),
+      tags: [],
+      createdAt: '2025-12-31T23:59:59.999Z',
+    },
+    { kind: 'page', ayah: '67:1', note: '', tags: [], createdAt: '2019-05-06T20:00:00.000Z' },
+  ],
+  lists: {
+    'tasbeeh-counters': [
+      { id: 'first', phrase: 'sequence', ownPhrase: '', count: 4211, target: 33, updatedAt: AT },
+      { id: 'mine', phrase: 'own', ownPhrase: 'يا لطيف', count: 7, target: null, updatedAt: AT },
+    ],
+    favourites: [{ id: 'morning:tasbih', createdAt: AT }],
+    word_mistakes: [{ id: '262-3', ayahId: 262, word: 3, markedAt: AT }],
+    page_revisions: [{ id: '604', page: 604 }],
+    khatm_plans: [{ id: 'ramadan', createdAt: AT }],
+    'daily-reminders': [
+      {
+        id: 'morning-azkar',
+        kind: 'morning-azkar',
+        time: { after: 'fajr', minutes: 20 },
+        link: '/collections/morning',
+      },
+    ],
+  },
+  values: {
+    'reading-place': 2141,
+    'lesson-place': 6222,
+    'recent-places': [262, 3706],
+    'tasbeeh-active': 'mine',
+    'azkar-sittings': { morning: { updatedAt: AT, said: { 'morning:tasbih': 3 } } },
+    place: { latitude: 31.5497, longitude: 74.3436, name: 'Lahore', country: 'PK', timeZone: 'Asia/Karachi' },
+    'prayer-settings': {
+      method: 'Karachi',
+      asr: 'hanafi',
+      customAngles: { fajrAngle: 18, ishaAngle: 17 },
+      highLatitude: 'seventh',
+      offsets: { maghrib: 3 },
+      ramadanIsha: false,
+      hijriAdjustment: -1,
+    },
+    'prayer-reminders': { prayers: ['fajr', 'isha'], sound: 'silent' },
+    'default-reciter': 'ghamdi',
+    speed: 1.25,
+    repeat: 'ayah',
+    'last-drill': { first: 6222, last: 6225, repeats: 3, rounds: null, pauseFactor: 1, buildsUp: true },
+    'listening-place': { ayah: 6223 },
+    theme: 'sepia',
+    language: 'en',
+    'reader-view': 'translation',
+    'arabic-view': 'large-print',
+    tajweed: true,
+    'arabic-size': 36,
+    'translation-size': 20,
+    translation: 'ur',
+    'second-translation': 'en',
+    transliteration: true,
+  },
+};

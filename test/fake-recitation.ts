@@ -56,13 +56,16 @@ export async function listenFor(ms: number) {
       const positionMs = sound.positionMs + STATUS_MS;
       const hasEnded = positionMs >= openingMs + ayahCount * AYAH_MS;
       report({ positionMs, hasEnded, isPlaying: !hasEnded });
-      await jest.requireActual('node:timers/promises').setImmediate();
+      // A cut or a change of file takes some promises to finish.
+      if (hasEnded || positionMs % 1000 >= 900 || positionMs % 1000 === 0)
+        await jest.requireActual('node:timers/promises').setImmediate();
     }
   });
   return heard;
 }
 
-export async function press(name: string | RegExp, role = 'button') {
-  fireEvent.press(screen.getAllByRole(role, { name }).at(-1));
+/** By label or by text: a query by role takes seconds on a list of surahs. */
+export async function press(name: string | RegExp) {
+  fireEvent.press(screen.queryAllByLabelText(name).at(-1) ?? screen.getAllByText(name).at(-1));
   await settle();
 }

@@ -69,9 +69,15 @@ export const audioPlayer = {
     await player?.seekTo(ms / 1000, 0, 0);
     soughtAt = Date.now();
   },
-  play: (): void => {
+  /** Resolves once the sound needs nothing more of the app. If the system refuses, the status says it is paused. */
+  play: async (): Promise<void> => {
     isWanted = true;
-    player?.play();
+    try {
+      player?.play();
+    } catch {
+      // iOS denies the audio session during a call.
+      listener({ positionMs: 1000 * (player?.currentTime ?? 0), isPlaying: false, hasEnded: false, hasFailed: false });
+    }
   },
   pause: (): void => {
     isWanted = false;

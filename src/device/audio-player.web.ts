@@ -30,7 +30,7 @@ export const audioPlayer: typeof native = {
     if (Math.abs(media.currentTime * 1000 - ms) >= 1) media.currentTime = ms / 1000;
   },
   // If the browser refuses, the element stays paused, and the status says so.
-  play: () => void media.play().catch(() => media.dispatchEvent(new Event('pause'))),
+  play: () => media.play().catch(() => void media.dispatchEvent(new Event('pause'))),
   pause: () => media.pause(),
   setRate: (rate) => void (media.playbackRate = rate),
   setMuted: (isMuted) => void (media.muted = isMuted),

@@ -2,6 +2,10 @@ import { md5 } from '@noble/hashes/legacy.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
 import type { recordingFiles as native } from './recording-files';
 
+/** Chromium takes a response into memory as fast as it arrives, however slowly it is read. So no response is larger. */
+const PIECE_BYTES = 4_000_000;
+const PAST_THE_END = 416;
+
 let opened: Promise<FileSystemDirectoryHandle> | undefined;
 
 /** In the origin's private file system, whose files an audio element reads and seeks straight from disk. */
@@ -42,19 +46,29 @@ export const recordingFiles: typeof native = {
   download: async (url, name, { signal, onProgress }) => {
     // Asks the browser not to clear downloads when the disk runs low.
     void navigator.storage.persist();
-    // The HTTP cache would keep a second copy, and serve a damaged one again.
-    const response = await fetch(url, { signal, cache: 'no-store' });
-    if (!response.ok || !response.body) return { refusedWith: response.status };
-    const hash = md5.create();
+    const [file, hash] = [await writer(name), md5.create()];
     let sizeBytes = 0;
-    const meter = new TransformStream<Uint8Array, Uint8Array>({
-      transform: (chunk, onward) => {
-        hash.update(chunk);
-        onProgress((sizeBytes += chunk.length));
-        onward.enqueue(chunk);
-      },
-    });
-    await response.body.pipeThrough(meter).pipeTo(await writer(name), { signal });
-    return { sizeBytes, md5: bytesToHex(hash.digest()) };
+    try {
+      for (let from = 0; from === sizeBytes; from += PIECE_BYTES) {
+        const headers = { Range: `bytes=${from}-${from + PIECE_BYTES - 1}` };
+        // The HTTP cache would keep a second copy, and serve a damaged one again.
+        const response = await fetch(url, { signal, headers, cache: 'no-store' });
+        if (response.status === PAST_THE_END) break;
+        if (!response.ok || !response.body) return { refusedWith: response.status };
+        const reader = response.body.getReader();
+        for (let read = await reader.read(); !read.done; read = await reader.read()) {
+          hash.update(read.value);
+          await file.write(read.value);
+          onProgress((sizeBytes += read.value.length));
+        }
+        // A host that ignores ranges has sent it all.
+        if (response.status === 200) break;
+      }
+      await file.close();
+      return { sizeBytes, md5: bytesToHex(hash.digest()) };
+    } finally {
+      // Drops what was written, unless the file has been closed.
+      await file.abort().catch(() => {});
+    }
   },
 };

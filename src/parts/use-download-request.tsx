@@ -44,8 +44,9 @@ export function useDownloadRequest(reciterId: string): { request: RequestDownloa
   const [held, hold] = useState<{ surahs: readonly SurahNumber[]; obstacle: Obstacle }>();
   const request: RequestDownload = useCallback(
     async (surahs, mayUseMobileData) => {
+      hold(undefined);
       const answer = await enqueueDownloads(reciterId, surahs, mayUseMobileData);
-      hold(answer.outcome === 'queued' ? undefined : { surahs, obstacle: answer });
+      if (answer.outcome !== 'queued') hold({ surahs, obstacle: answer });
     },
     [reciterId],
   );

@@ -8,7 +8,7 @@ beforeEach(() => serveRecitation({ husary: [1, 2, 67, 113, 114] }));
 test('a drill runs across surahs with pauses, shows where it stands, and is one tap away after a restart', async () => {
   await reinstallApp('/drill?from=113:5&to=114:1');
   await press(/^Decrease Each ayah/);
-  await press('Short', 'radio');
+  await press('Short');
   await press('Start the drill');
   expect(await listenFor(6000)).toEqual(['113:5', 'silence']);
   expect(screen.getByText('Your turn: Al-Falaq 113:5')).toBeTruthy();

@@ -19,7 +19,7 @@ async function play(link) {
 async function setSleepTimer(option) {
   await press(/^Al-.*\d:\d/);
   await press(/Sleep timer/);
-  await press(option, 'radio');
+  await press(option);
 }
 
 beforeEach(() => serveRecitation({ husary: [1, 2, 8, 9, 37, 67, 112, 113, 114], ghamdi: [112] }));
@@ -90,7 +90,7 @@ test('another reciter takes up the same ayah, and one who lacks the surah leaves
   await listenFor(2000);
   await press(/^Al-Ikhlas 112:3/);
   await press(/^Reciter/);
-  await press(/Ghamdi/, 'radio');
+  await press(/Ghamdi/);
   expect(sound).toMatchObject({ uri: 'https://audio.test/audio/ghamdi/112.mp3', positionMs: 13_000, isPlaying: true });
 
   expect(await listenFor(20_000)).toEqual(['112:3', '112:4']);

@@ -53,9 +53,9 @@ export async function enqueueDownloads(
   }
   // Offline play must find this reciter before the list of downloads has been read.
   store.set(chosenReciterIdAtom, (chosen) => chosen ?? reciterId);
-  const saved = keepFiles(files.map((file) => ({ ...file, mayUseMobileData: isAllowed })));
+  // Kept first, so that a download that has begun outlasts a kill.
+  await keepFiles(files.map((file) => ({ ...file, mayUseMobileData: isAllowed })));
   runQueue();
-  await saved;
   return { outcome: 'queued' };
 }
 

@@ -15,8 +15,12 @@ export type PlayableSurah = OpenFile & Readonly<{ timings: readonly AyahTiming[]
 export type UnplayableReason = 'offline' | 'unreachable' | 'not-on-server' | 'no-recitation';
 
 async function findStored(key: SurahKey): Promise<PlayableSurah | undefined> {
-  const seal = await readSeal(key);
-  if (seal) return { ...(await recordingFiles.open(recordingName(key))), timings: seal.timings, isStored: true };
+  const [seal, file] = await Promise.all([
+    readSeal(key),
+    recordingFiles.open(recordingName(key)).catch(() => undefined),
+  ]);
+  if (seal && file) return { ...file, timings: seal.timings, isStored: true };
+  file?.release();
   const listed = store.get(audioFilesAtom).get(audioFileId(key.reciterId, key.surahId));
   if (isDownloaded(listed)) await recheckDisk(key.reciterId);
   return undefined;

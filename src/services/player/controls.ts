@@ -25,7 +25,7 @@ export function resume(): void {
   if (!track) return;
   if (!canPlayOn()) return void start(track);
   store.set(isPlayingAtom, true);
-  audioPlayer.play();
+  void audioPlayer.play();
 }
 
 /** Closes the player. */

@@ -10,6 +10,7 @@ import { repeatAtom, speedAtom } from './settings';
 import { sleepAtom, sleepsAfter } from './sleep';
 import { isPlayingAtom, listeningPlaceAtom } from './state';
 import {
+  isOnDevice,
   positionSecondsAtom,
   problemAtom,
   showTrack,
@@ -45,8 +46,7 @@ const isEcho = (track: Track | undefined): track is Recitation =>
   !!track && 'step' in track && track.step.part === 'echo';
 
 /** A pause to recite back is the ayah again, muted. Real silence would let a locked phone suspend the app. */
-function applySound(): void {
-  const track = store.get(trackAtom);
+function applySound(track: Track | undefined): void {
   const pauseFactor = isEcho(track) ? track.drill!.drill.pauseFactor : 1;
   audioPlayer.setMuted(isEcho(track));
   audioPlayer.setRate(Math.min(FASTEST_RATE, Math.max(SLOWEST_RATE, store.get(speedAtom) / pauseFactor)));
@@ -69,33 +69,42 @@ async function fail(track: Track): Promise<void> {
   if ('step' in track && (await network.connection()) === 'offline' && own === turn) store.set(problemAtom, 'offline');
 }
 
-/** Cues a track, from its start or from a time in its file, and plays it unless it is paused meanwhile. */
+/** Readies the player at the track's start or at a time in its file, or says why it cannot. */
+async function cue(track: Track, isWanted: () => boolean, atMs?: number): Promise<UnplayableReason | undefined> {
+  const problem = await loadTrack(track, isWanted);
+  if (problem || !isWanted()) return problem;
+  if (isEcho(track)) audioPlayer.setMuted(true);
+  const positionMs = atMs ?? ('step' in track ? spanOf(track.step, store.get(timingsAtom)!).startMs : 0);
+  await audioPlayer.seek(positionMs);
+  if (!isWanted()) return;
+  store.set(positionSecondsAtom, Math.floor(positionMs / 1000));
+  applySound(track);
+}
+
+/** Cues a track, and plays it unless it is paused meanwhile. */
 export async function start(
   track: Track,
   { plays = true, atMs }: { plays?: boolean; atMs?: number } = {},
 ): Promise<void> {
   const own = ++turn;
   const isWanted = (): boolean => own === turn;
-  isCued = false;
-  showTrack(track);
-  store.set(problemAtom, undefined);
-  store.set(isPlayingAtom, plays);
-  try {
-    const problem = await loadTrack(track, isWanted);
-    if (!isWanted()) return;
-    if (problem) return silence(problem);
-    if (isEcho(track)) audioPlayer.setMuted(true);
-    const positionMs = atMs ?? ('step' in track ? spanOf(track.step, store.get(timingsAtom)!).startMs : 0);
-    await audioPlayer.seek(positionMs);
-    if (!isWanted()) return;
-    store.set(positionSecondsAtom, Math.floor(positionMs / 1000));
-    applySound();
-    if (store.get(isPlayingAtom)) audioPlayer.play();
-    else audioPlayer.pause();
-    isCued = true;
-  } catch {
-    if (isWanted()) await fail(track);
+  function show(): void {
+    showTrack(track);
+    store.set(problemAtom, undefined);
+    store.set(isPlayingAtom, plays);
   }
+  isCued = false;
+  // Drawing the bar and the highlight takes longer than opening a stored file, so the sound goes first.
+  const soundsFirst = plays && !store.get(isPlayingAtom) && isOnDevice(track);
+  if (!soundsFirst) show();
+  const problem = await cue(track, isWanted, atMs).catch(() => 'failed' as const);
+  if (soundsFirst && !problem && isWanted()) await audioPlayer.play();
+  if (!isWanted()) return;
+  if (soundsFirst) show();
+  if (problem) return problem === 'failed' ? fail(track) : silence(problem);
+  isCued = true;
+  if (store.get(isPlayingAtom)) await audioPlayer.play();
+  else audioPlayer.pause();
 }
 
 export function pause(): void {
@@ -165,5 +174,5 @@ function changeReciter(): void {
 }
 
 audioPlayer.listen(onStatus);
-store.sub(speedAtom, applySound);
+store.sub(speedAtom, () => applySound(store.get(trackAtom)));
 store.sub(chosenReciterIdAtom, changeReciter);

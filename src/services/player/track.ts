@@ -1,4 +1,4 @@
-import { atom } from 'jotai';
+import { atom, type Getter } from 'jotai';
 import { audioFileId, isDownloaded } from '@/domain/audio/download';
 import type { DrillPlace } from '@/domain/audio/drill';
 import { arrivingAt, surahOf, type Step } from '@/domain/audio/sequence';
@@ -38,11 +38,13 @@ export const timingsAtom = atom<readonly AyahTiming[] | undefined>(undefined);
 
 export const positionSecondsAtom = atom(0);
 
-export const isTrackDownloadedAtom = atom((get) => {
-  const [track, reciter] = [get(trackAtom), get(defaultReciterAtom)];
+export function isOnDevice(track: Track | undefined, get: Getter = store.get): boolean {
+  const reciter = get(defaultReciterAtom);
   if (!track || !reciter || 'clips' in track) return false;
   return isDownloaded(get(audioFilesAtom).get(audioFileId(reciter.id, surahOf(track.step.ayah).number)));
-});
+}
+
+export const isTrackDownloadedAtom = atom((get) => isOnDevice(get(trackAtom), get));
 
 /** Play has been pressed, and the surah's stream has yet to open. */
 export const isConnectingAtom = atom((get) => get(isPlayingAtom) && !get(timingsAtom) && !get(isTrackDownloadedAtom));

@@ -2,6 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 
 const ID = 'app.offlinequran.reader';
 const [GREEN, PAPER, NIGHT] = ['#14594A', '#FAF6EA', '#0C100F'];
+const MOTION_USE = 'The motion sensors turn the Qibla compass and tell when the phone is tilted.';
 const icon = (name: string): string => `./assets/content/icons/${name}.png`;
 
 const config: ExpoConfig = {
@@ -49,12 +50,13 @@ const config: ExpoConfig = {
           'Your location gives your prayer times and the Qibla. It never leaves this device.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // It shares this key with expo-sensors, and would remove it.
+motionUsagePermission: MOTION_USE,
       },
     ],
     [
       'expo-sensors',
-      { motionPermission: 'The motion sensors turn the Qibla compass and tell when the phone is tilted.' },
+      { motionPermission: MOTION_USE },
     ],
     [
       'expo-media-library',

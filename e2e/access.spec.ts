@@ -143,5 +143,5 @@ test('the language changes in Settings without a restart, mirrors the layout and
   await expect(page.getByRole('heading', { level: 1 })).toHaveText('الإعدادات');
   expect((await button(page, 'رجوع').boundingBox()).x).toBeGreaterThan(300);
   await page.goto('/page/250');
-  await expect(page.getByTestId('reader-header')).toContainText('صفحة ٢٥٠ · الجزء ١٣');
+  await expect(page.getByTestId('reader-header')).toContainText('صفحة ٢٥٠، الجزء ١٣');
 });

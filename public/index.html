@@ -34,6 +34,15 @@
         outline: 2px solid #2b8a70;
         outline-offset: -2px;
       }
+      /* A text field shows the ring around its whole box. */
+      input:focus-visible,
+      textarea:focus-visible {
+        outline: none;
+      }
+      div:has(> input:focus-visible, > textarea:focus-visible) {
+        outline: 2px solid #2b8a70;
+        outline-offset: -1px;
+      }
     </style>
   </head>
   <body>

@@ -41,6 +41,7 @@ export async function writeServiceWorker(folder: string): Promise<void> {
     navigateFallback: '/index.html',
     navigateFallbackDenylist: [/^\/audio\//],
     clientsClaim: true,
+    importScripts: ['/open-reminder.js'],
     inlineWorkboxRuntime: true,
     sourcemap: false,
   });

@@ -9,6 +9,7 @@ const LASTING = [
   'react/jsx-runtime',
   'react/jsx-dev-runtime',
   'react-native',
+  'react-native/Libraries/EventEmitter/RCTDeviceEventEmitter',
   'expo',
   'expo-router',
   'expo-router/js-tabs',

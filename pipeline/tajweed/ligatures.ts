@@ -1,6 +1,6 @@
 import { SMALL_ALIF } from '@/domain/tajweed/letters';
 
-type Strip = readonly [left: number, right: number];
+type Strip = readonly [left: number, right: number, bottom?: number];
 
 const FINAL_ALIF: Strip = [-100, 340];
 
@@ -11,8 +11,8 @@ const FINAL_ALIF: Strip = [-100, 340];
 export const LETTER_STRIPS: Readonly<Record<number, Readonly<Record<string, Strip>>>> = {
   583: { [SMALL_ALIF]: [-100, 470] }, // ءَٰٓ
   584: { [SMALL_ALIF]: [-100, 270] }, // ءَٰ
-  585: { [SMALL_ALIF]: [-100, 330] }, // ـَٰٔ
-  610: { [SMALL_ALIF]: [1100, 1370] }, // حۡمَٰنِ
+  585: { [SMALL_ALIF]: [-100, 330, 300] }, // ـَٰٔ
+  610: { [SMALL_ALIF]: [1100, 1370, 400] }, // حۡمَٰنِ
   613: { [SMALL_ALIF]: [100, 520] }, // رَٰءۡ
   // Words under a sajdah overline are one glyph each.
   909: { و: [1130, 1820] },

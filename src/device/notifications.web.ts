@@ -19,7 +19,7 @@ async function show({ id, title, body, link, sound }: Scheduled): Promise<void> 
     };
   } catch {
     // Phones' browsers show notifications only through the service worker.
-    await (await navigator.serviceWorker.ready).showNotification(title, options);
+    await (await navigator.serviceWorker.ready).showNotification(title, { ...options, data: link });
   }
 }
 

@@ -83,9 +83,10 @@ export function paintCanvas(
   for (const run of drawing.runs) {
     context.save();
     if (run.clip) {
-      const [left, right] = [Math.round(run.clip[0] * scale), Math.round(run.clip[1] * scale)];
+      const { x, y, width, height } = run.clip;
+      const pixels = (dp: number): number => Math.round(dp * scale);
       context.beginPath();
-      context.rect(left, 0, right - left, context.canvas.height);
+      context.rect(pixels(x), pixels(y), pixels(width), pixels(height));
       context.clip();
     }
     paintRun(context, outlines, run, scale);

@@ -1,7 +1,7 @@
 import { ClipOp, FontHinting, PaintStyle, Skia, type SkCanvas, type SkTypeface } from '@shopify/react-native-skia';
 import type { Drawing } from '@/domain/mushaf/drawing';
 
-export function paintSkia(canvas: SkCanvas, typeface: SkTypeface, { shapes, runs, height }: Drawing): void {
+export function paintSkia(canvas: SkCanvas, typeface: SkTypeface, { shapes, runs }: Drawing): void {
   const paint = Skia.Paint();
   paint.setAntiAlias(true);
   for (const { path, color, strokeWidth } of shapes) {
@@ -19,7 +19,7 @@ export function paintSkia(canvas: SkCanvas, typeface: SkTypeface, { shapes, runs
     font.setHinting(FontHinting.None);
     paint.setColor(Skia.Color(color));
     canvas.save();
-    if (clip) canvas.clipRect(Skia.XYWHRect(clip[0], 0, clip[1] - clip[0], height), ClipOp.Intersect, false);
+    if (clip) canvas.clipRect(Skia.XYWHRect(clip.x, clip.y, clip.width, clip.height), ClipOp.Intersect, false);
     canvas.drawGlyphs(
       glyphs,
       xs.map((x, index) => ({ x, y: ys[index]! })),

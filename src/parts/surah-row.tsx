@@ -31,7 +31,7 @@ export function SurahRow({ surah }: Readonly<{ surah: Surah }>): ReactNode {
       testID={`surah-${number}`}
       leading={<NumberStar number={number} />}
       title={surahName(number)}
-      subtitle={[ayahs, pageName(startPage)].join(direction === 'rtl' ? '، ' : ' · ')}
+      subtitle={[ayahs, pageName(startPage)].join(' · ')}
       trailing={otherName}
       onPress={() => router.push(readingLink(first))}
     />

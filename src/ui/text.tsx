@@ -46,5 +46,7 @@ export function Text(props: TextProps): ReactNode {
     textAlign: TEXT_ALIGN[align],
     ...(face ? { fontFamily: face.fontFamily } : { fontWeight: weight }),
   };
-  return <NativeText {...directed.props} {...rest} style={[directed.style, look, style]} />;
+  // Beside Arabic digits, the dot that parts two facts would be read as a zero.
+  const children = spoken === 'ar' && typeof rest.children === 'string' ? rest.children.replaceAll(' · ', '، ') : rest.children;
+  return <NativeText {...directed.props} {...rest} style={[directed.style, look, style]}>{children}</NativeText>;
 }

@@ -1,4 +1,4 @@
-import type { Layout, Ornament, PlacedForm, PlacedWord, Size } from './layout';
+import type { Box, Layout, Ornament, PlacedForm, PlacedWord, Size } from './layout';
 import { placementAt, UNITS_PER_EM, type GlyphTable } from './mushaf-data';
 
 /** Glyphs of one size and colour, each with its origin on the baseline. */
@@ -9,8 +9,8 @@ export type GlyphRun = Readonly<{
   glyphs: number[];
   xs: number[];
   ys: number[];
-  /** Only what lies between these two edges is drawn. */
-  clip?: readonly [left: number, right: number];
+  /** Only what lies inside it is drawn. */
+  clip?: Box;
 }>;
 
 export type Shape = Readonly<{ path: string; color: string; strokeWidth?: number }>;
@@ -21,7 +21,10 @@ export type Drawing = Size & Readonly<{ shapes: readonly Shape[]; runs: readonly
 export type Palette = Readonly<Record<Ornament['tone'] | 'quranInk', string>>;
 
 /** A colour for the glyph at `index` in a word's form, or for a part of it, in font units from its origin. */
-export type GlyphColor = Readonly<{ index: number; color: string; part?: readonly [left: number, right: number] }>;
+export type GlyphColor = Readonly<{ index: number; color: string; part?: readonly [left: number, right: number, bottom?: number] }>;
+
+/** A part reaches from below every tail to just under the overline of a sajdah. */
+const [PART_BOTTOM, PART_TOP] = [-1500, 1950];
 
 export type Inking = Readonly<{
   isHidden?: (word: PlacedWord) => boolean;
@@ -66,7 +69,7 @@ export function toDrawing(table: GlyphTable, layout: Layout, palette: Palette, i
             glyphs: [glyph],
             xs: [x],
             ys: [y],
-            clip: [x + part[0] * unitX, x + part[1] * unitX],
+            clip: { x: x + part[0] * unitX, y: y - PART_TOP * unitY, width: (part[1] - part[0]) * unitX, height: (PART_TOP - (part[2] ?? PART_BOTTOM)) * unitY },
           });
       }
       run.glyphs.push(glyph);

@@ -28,7 +28,7 @@ export const JUZ_NAMES: readonly JuzName[] = (
     ['Amman Khalaqa', 27, 60, 2],
     ['Utlu Ma Uhiya', 29, 45, 3],
     ['Wa Man Yaqnut', 33, 31, 2],
-    ['Wa Ma Liya', 36, 22, 1],
+    ['Wa Ma Liya', 36, 22, 2],
     ['Faman Azlamu', 39, 32, 2],
     ['Ilayhi Yuraddu', 41, 47, 2],
     ['Ha Mim', 46, 1, 1],

@@ -5,7 +5,7 @@ import { itemsOf } from '@/domain/collections/item';
 import { doneCount, type SittingId } from '@/domain/collections/sitting';
 import { dayIn } from '@/domain/prayer/time-zone';
 import { LinkRow } from '@/parts/link-row';
-import { useNow } from '@/parts/use-now';
+import { useMinute } from '@/parts/use-minute';
 import { useItems } from '@/services/collections/items';
 import { useLocale } from '@/services/locale';
 import { useTimetable } from '@/services/prayer/timetable';
@@ -37,7 +37,7 @@ function Suggestion({ sitting }: Readonly<{ sitting: SittingId }>): ReactNode {
 
 /** On Home: the morning's or the evening's azkar, while it is their time. */
 export function AzkarSuggestion(): ReactNode {
-  const [now, timetable] = [useNow(), useTimetable()];
+  const [now, timetable] = [useMinute(), useTimetable()];
   const sitting = azkarDueAt(now, timetable?.on(dayIn(now, timetable.timeZone)).times);
   return sitting && <Suggestion sitting={sitting} />;
 }

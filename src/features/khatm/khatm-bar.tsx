@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { holdsNextPage } from '@/domain/khatm';
 import type { AyahRange } from '@/domain/quran/ayah';
 import { pageOf } from '@/domain/quran/pages';
-import { useNow } from '@/parts/use-now';
+import { useMinute } from '@/parts/use-minute';
 import { deviceDay } from '@/services/device-day';
 import { countPages, khatmPlansAtom } from '@/services/khatm';
 import { Button } from '@/ui/button';
@@ -19,7 +19,7 @@ type Props = Readonly<{ planId?: string; onSheet: AyahRange }>;
 /** At the reader's foot. A page counts once the reader turns onward from it, or says that it is read. */
 export function KhatmBar({ planId, onSheet }: Props): ReactNode {
   const { t } = useLingui();
-  const today = deviceDay(useNow());
+  const today = deviceDay(useMinute());
   const plan = useAtomValue(khatmPlansAtom)?.find(({ id }) => id === planId);
   const [first, last] = [pageOf(onSheet.first), pageOf(onSheet.last)];
 

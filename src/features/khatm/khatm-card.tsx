@@ -4,7 +4,7 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PAGE_COUNT } from '@/domain/quran/page-number';
-import { useNow } from '@/parts/use-now';
+import { useMinute } from '@/parts/use-minute';
 import { deviceDay } from '@/services/device-day';
 import { isUnfinished, khatmPlansAtom, type KhatmPlan } from '@/services/khatm';
 import { Card } from '@/ui/card';
@@ -16,7 +16,7 @@ import { planName, progressLine, todayLine } from './wording';
 
 function PlanCard({ plan }: Readonly<{ plan: KhatmPlan }>): ReactNode {
   useLingui();
-  const today = deviceDay(useNow());
+  const today = deviceDay(useMinute());
   return (
     <Card padded={false}>
       <Row

@@ -4,7 +4,7 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { DailyReminderControl } from '@/parts/daily-reminder-control';
-import { useNow } from '@/parts/use-now';
+import { useMinute } from '@/parts/use-minute';
 import { deviceDay } from '@/services/device-day';
 import { isUnfinished, KHATM_REMINDER, khatmPlansAtom, type KhatmPlan } from '@/services/khatm';
 import { IconButton } from '@/ui/icon-button';
@@ -16,7 +16,7 @@ import { PlanSheet } from './plan-sheet';
 
 export function KhatmScreen(): ReactNode {
   const { t } = useLingui();
-  const now = useNow();
+  const now = useMinute();
   const today = deviceDay(now);
   const plans = useAtomValue(khatmPlansAtom);
   const [editing, edit] = useState<{ plan?: KhatmPlan }>();

@@ -6,7 +6,7 @@ import type { Day } from '@/domain/prayer/day';
 import { readingLink } from '@/domain/quran/links';
 import type { PageNumber } from '@/domain/quran/page-number';
 import { pageRange } from '@/domain/quran/pages';
-import { useNow } from '@/parts/use-now';
+import { useMinute } from '@/parts/use-minute';
 import { deviceDay } from '@/services/device-day';
 import { revisionCapAtom, revisionsAtom } from '@/services/revision';
 
@@ -15,7 +15,7 @@ export type RevisionToday = DailyList & Readonly<{ today: Day; revisions: readon
 
 /** Undefined while the pages load. */
 export function useRevision(): RevisionToday | undefined {
-  const [revisions, cap, today] = [useAtomValue(revisionsAtom), useAtomValue(revisionCapAtom), deviceDay(useNow())];
+  const [revisions, cap, today] = [useAtomValue(revisionsAtom), useAtomValue(revisionCapAtom), deviceDay(useMinute())];
   return useMemo(() => {
     if (!revisions) return undefined;
     const strengths = new Map(revisions.map((revision) => [revision.page, strengthOf(revision, today)]));

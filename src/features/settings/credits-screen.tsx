@@ -64,7 +64,7 @@ export function CreditsScreen(): ReactNode {
       <Section title={t`Prayer`}>
         <Credit title="GeoNames" terms={t`The list of cities. CC BY 4.0.`} site="geonames.org" />
         <Credit
-          title="Adhan, Astronomy Engine, World Magnetic Model"
+          title="Adhan, Astronomy Engine, World Magnetic Model (NOAA)"
           terms={t`Prayer times, the sun’s position and magnetic declination.`}
         />
       </Section>

@@ -51,13 +51,10 @@ const config: ExpoConfig = {
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         // It shares this key with expo-sensors, and would remove it.
-motionUsagePermission: MOTION_USE,
+        motionUsagePermission: MOTION_USE,
       },
     ],
-    [
-      'expo-sensors',
-      { motionPermission: MOTION_USE },
-    ],
+    ['expo-sensors', { motionPermission: MOTION_USE }],
     [
       'expo-media-library',
       {

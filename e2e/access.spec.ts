@@ -81,7 +81,8 @@ for (const locale of ['en-GB', 'ur-PK']) {
         page.evaluate(() => {
           const scrollsSideways = (element) =>
             element &&
-            (/^(auto|scroll) hidden$/.test(getComputedStyle(element).overflow) || scrollsSideways(element.parentElement));
+            (/^(auto|scroll) hidden$/.test(getComputedStyle(element).overflow) ||
+              scrollsSideways(element.parentElement));
           return [...document.querySelectorAll('#root [lang]')]
             .filter(
               (text) =>

@@ -47,6 +47,11 @@ export function Text(props: TextProps): ReactNode {
     ...(face ? { fontFamily: face.fontFamily } : { fontWeight: weight }),
   };
   // Beside Arabic digits, the dot that parts two facts would be read as a zero.
-  const children = spoken === 'ar' && typeof rest.children === 'string' ? rest.children.replaceAll(' · ', '، ') : rest.children;
-  return <NativeText {...directed.props} {...rest} style={[directed.style, look, style]}>{children}</NativeText>;
+  const children =
+    spoken === 'ar' && typeof rest.children === 'string' ? rest.children.replaceAll(' · ', '، ') : rest.children;
+  return (
+    <NativeText {...directed.props} {...rest} style={[directed.style, look, style]}>
+      {children}
+    </NativeText>
+  );
 }

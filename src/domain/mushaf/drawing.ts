@@ -21,7 +21,11 @@ export type Drawing = Size & Readonly<{ shapes: readonly Shape[]; runs: readonly
 export type Palette = Readonly<Record<Ornament['tone'] | 'quranInk', string>>;
 
 /** A colour for the glyph at `index` in a word's form, or for a part of it, in font units from its origin. */
-export type GlyphColor = Readonly<{ index: number; color: string; part?: readonly [left: number, right: number, bottom?: number] }>;
+export type GlyphColor = Readonly<{
+  index: number;
+  color: string;
+  part?: readonly [left: number, right: number, bottom?: number];
+}>;
 
 /** A part reaches from below every tail to just under the overline of a sajdah. */
 const [PART_BOTTOM, PART_TOP] = [-1500, 1950];
@@ -69,7 +73,12 @@ export function toDrawing(table: GlyphTable, layout: Layout, palette: Palette, i
             glyphs: [glyph],
             xs: [x],
             ys: [y],
-            clip: { x: x + part[0] * unitX, y: y - PART_TOP * unitY, width: (part[1] - part[0]) * unitX, height: (PART_TOP - (part[2] ?? PART_BOTTOM)) * unitY },
+            clip: {
+              x: x + part[0] * unitX,
+              y: y - PART_TOP * unitY,
+              width: (part[1] - part[0]) * unitX,
+              height: (PART_TOP - (part[2] ?? PART_BOTTOM)) * unitY,
+            },
           });
       }
       run.glyphs.push(glyph);

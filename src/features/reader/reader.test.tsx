@@ -80,7 +80,12 @@ test('a long press finds the ayah under the finger, which can be copied and shar
   const { left, top } = (await screen.findByTestId('ayah-113-1')).props.style[1];
   const text = screen.getByTestId('ayah-113-1').props['aria-label'];
   const hold = async () => {
-    act(() => fireGestureHandler(getByGestureTestId('page-hold'), [State.BEGAN, State.ACTIVE, State.END].map((state) => ({ state, x: left + 30, y: top + 10 }))));
+    act(() =>
+      fireGestureHandler(
+        getByGestureTestId('page-hold'),
+        [State.BEGAN, State.ACTIVE, State.END].map((state) => ({ state, x: left + 30, y: top + 10 })),
+      ),
+    );
     await settle();
   };
   await hold();

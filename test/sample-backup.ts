@@ -29,8 +29,22 @@ export const SAMPLE_BACKUP = {
     ],
     favourites: [{ id: 'morning:tasbih', createdAt: AT }],
     word_mistakes: [{ id: '262-3', ayahId: 262, word: 3, markedAt: AT }],
-    page_revisions: [{ id: '604', page: 604 }],
-    khatm_plans: [{ id: 'ramadan', createdAt: AT }],
+    page_revisions: [
+      { id: '604', page: 604, dueDay: 20_520, revisedDay: 20_513, stability: 8.2956, difficulty: 2.1181 },
+    ],
+    khatm_plans: [
+      {
+        id: 'ramadan',
+        createdAt: AT,
+        isRamadan: true,
+        firstDay: 20_502,
+        lastDay: 20_531,
+        pagesPerDay: null,
+        pagesRead: 230,
+        readDay: 20_513,
+        pagesBeforeReadDay: 221,
+      },
+    ],
     'daily-reminders': [
       {
         id: 'morning-azkar',
@@ -57,6 +71,7 @@ export const SAMPLE_BACKUP = {
       hijriAdjustment: -1,
     },
     'prayer-reminders': { prayers: ['fajr', 'isha'], sound: 'silent' },
+    'revision-cap': 20,
     'default-reciter': 'ghamdi',
     speed: 1.25,
     repeat: 'ayah',

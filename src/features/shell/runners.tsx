@@ -17,6 +17,9 @@ export function Runners({ loaders }: Readonly<{ loaders: readonly RunnerLoader[]
         const runner = await load().catch((error: unknown) => console.warn('A runner did not load.', error));
         if (runner && isMounted) setRunners((started) => [...started, runner]);
       }
+      // Read ahead, so that even a long list is there when it is opened.
+      if (isMounted)
+        await import('@/services/bookmarks').then(({ loadBookmarks }) => loadBookmarks()).catch(console.warn);
     }, START_DELAY_MS);
     return () => {
       isMounted = false;

@@ -1,7 +1,8 @@
-import { integer, minValue, number, pipe } from 'valibot';
+import { integer, maxValue, minValue, number, pipe, type GenericSchema } from 'valibot';
 import { mergeBookmarks } from '@/domain/backup/merge';
 import { placeSchema } from '@/domain/prayer/place';
 import { dailyReminderSchema } from '@/domain/prayer/reminder-plan';
+import { PAGE_COUNT } from '@/domain/quran/page-number';
 import { ayahIdSchema } from '@/domain/quran/schemas';
 import { counterSchema } from '@/domain/tasbeeh';
 import { themeChoiceAtom } from '../appearance';
@@ -21,6 +22,7 @@ import { prayerSettingsAtom } from '../prayer/settings';
 import { arabicViewAtom, readerViewAtom, tajweedOnAtom } from '../reader-view';
 import { lessonPlaceAtom, readingPlaceAtom, recentPlacesAtom } from '../reading-place';
 import { dailyRemindersAtom, prayerRemindersAtom } from '../reminders/wishes';
+import { revisionCapAtom } from '../revision';
 import { activeCounterIdAtom, countersAtom } from '../tasbeeh';
 import { arabicSizeAtom, translationSizeAtom } from '../text-size';
 import { activeTranslationAtom, secondTranslationAtom, showTransliterationAtom } from '../translations';
@@ -43,6 +45,12 @@ const placePart = singlePart('place', {
   write: (place) => ({ afterCommit: () => setPlace(place) }),
 });
 
+const whole = (least: number, most: number): GenericSchema =>
+  pipe(number(), integer(), minValue(least), maxValue(most));
+const [page, pages] = [whole(1, PAGE_COUNT), whole(0, PAGE_COUNT)];
+/** Days since 1970, up to the 23rd century. */
+const day = whole(0, 100_000);
+
 /** Everything that a backup holds. A test fails for any table or stored value that is neither here nor left out. */
 export const PARTS: readonly Part[] = [
   bookmarksPart,
@@ -53,9 +61,17 @@ export const PARTS: readonly Part[] = [
   valuePart('tasbeeh', activeCounterIdAtom),
   tablePart('devotions', favouritesTable),
   valuePart('devotions', sittingsAtom),
-  tablePart('learning', wordMistakesTable, { ayahId: ayahIdSchema, word: pipe(number(), integer(), minValue(0)) }),
-  tablePart('learning', pageRevisionsTable),
-  tablePart('learning', khatmPlansTable),
+  tablePart('learning', wordMistakesTable, { ayahId: ayahIdSchema, word: whole(0, Infinity) }),
+  tablePart('learning', pageRevisionsTable, { page, dueDay: day, revisedDay: day }),
+  valuePart('learning', revisionCapAtom),
+  tablePart('learning', khatmPlansTable, {
+    firstDay: day,
+    lastDay: day,
+    readDay: day,
+    pagesPerDay: page,
+    pagesRead: pages,
+    pagesBeforeReadDay: pages,
+  }),
   placePart,
   valuePart('prayer', prayerSettingsAtom),
   valuePart('prayer', prayerRemindersAtom),

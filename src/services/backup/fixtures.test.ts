@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { databases } from 'expo-sqlite';
 import { Database } from 'node-sqlite3-wasm';
 import { comparable, exportBackup, importBackup } from '@test/import-and-export';
-import { reinstallApp } from '@test/render-app';
+import { wipeServices } from '@test/restart-services';
 import { BACKUP_VERSION } from '@/domain/backup/own-format';
 import { SCHEMA } from '../db/schema';
 
@@ -21,7 +21,7 @@ describe.each(readdirSync(FIXTURES))('%s', (name) => {
   const { version, ...saved } = comparable(JSON.parse(text));
 
   test('its backup imports whole', async () => {
-    await reinstallApp('/settings/backup');
+    wipeServices();
     expect(await importBackup(text)).toMatchObject({ skipped: [], isImported: true });
     expect(await exportBackup()).toMatchObject(saved);
   });
@@ -29,7 +29,7 @@ describe.each(readdirSync(FIXTURES))('%s', (name) => {
   test('its database opens whole, with every column of today’s tables', async () => {
     copyFileSync(join(FIXTURES, name, 'quran-reader.db'), join(scratch, name));
     const file = new Database(join(scratch, name));
-    await reinstallApp('/settings/backup');
+    wipeServices();
     databases.set('quran-reader.db', file);
     // The place is never in the database.
     const { place, ...values } = saved.values;

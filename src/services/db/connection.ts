@@ -62,8 +62,12 @@ export async function connect(name: string, schema: Schema = SCHEMA): Promise<Co
   return {
     read: async (table) => {
       const collection = open().get(table.name);
-      return (await collection.query().unsafeFetchRaw()).map((raw) => {
-        const { _status, _changed, ...row } = sanitizedRaw(raw, collection.schema);
+      const columns = Object.keys(table.columns);
+      return (await collection.query().unsafeFetchRaw()).map((stored) => {
+        const raw: AnyRow = sanitizedRaw(stored, collection.schema);
+        const row = { id: raw.id };
+        // A plain loop, since this runs for every row and compiled object spreads are slow.
+        for (const column of columns) row[column as 'id'] = raw[column as 'id'];
         return row;
       });
     },

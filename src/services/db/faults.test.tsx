@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { databases } from 'expo-sqlite';
+import { databases, killProcess } from 'expo-sqlite';
 import { Database } from 'node-sqlite3-wasm';
 import { dumpDatabase, exportBackup, importBackup } from '@test/import-and-export';
 import { reinstallApp, restartApp, settle } from '@test/render-app';
@@ -138,6 +138,7 @@ test('going on without a backup rescues the tables that a damaged file still has
 test('a file that failed only once is not set aside', async () => {
   await reinstallApp('/bookmarks');
   await importBackup(SAMPLE_BACKUP);
+  killProcess();
   jest.spyOn(databases.get(FILE), 'all').mockImplementationOnce(() => {
     throw new Error('database is locked');
   });

@@ -20,8 +20,8 @@ function noticeFor(state: DatabaseState): Notice | undefined {
   }
   const message =
     state === 'newer'
-      ? t`Your bookmarks were saved by a newer version of this app. They are kept, but nothing can be added to them here.`
-      : t`Your bookmarks could not be opened. Nothing was deleted, but nothing can be added to them for now.`;
+      ? t`Your bookmarks are kept, but need a newer version of this app.`
+      : t`Your bookmarks could not be opened. Nothing was deleted.`;
   return { message, action: { label: t`Restore`, run: () => router.navigate('/settings/backup') } };
 }
 

@@ -2,8 +2,9 @@ import { md5 } from '@noble/hashes/legacy.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
 import type { recordingFiles as native } from './recording-files';
 
-/** Chromium takes a response into memory as fast as it arrives, however slowly it is read. So no response is larger. */
+/** Chromium reads far ahead of a slow consumer, into memory. So no response is larger than this. */
 const PIECE_BYTES = 4_000_000;
+const CHUNK_BYTES = 256 * 1024;
 const PAST_THE_END = 416;
 
 let opened: Promise<FileSystemDirectoryHandle> | undefined;
@@ -22,6 +23,23 @@ async function writer(name: string): Promise<FileSystemWritableFileStream> {
 
 function unlessAbsent(error: unknown): undefined {
   if ((error as DOMException).name !== 'NotFoundError') throw error;
+}
+
+/** Reads every chunk into the same buffer, which leaves no garbage. Older Safari has only the ordinary reader. */
+function readerOf(body: ReadableStream<Uint8Array<ArrayBuffer>>): () => Promise<Uint8Array<ArrayBuffer> | undefined> {
+  let buffer = new ArrayBuffer(CHUNK_BYTES);
+  try {
+    const reader = body.getReader({ mode: 'byob' });
+    return async () => {
+      const { done, value } = await reader.read(new Uint8Array(buffer));
+      if (done) return undefined;
+      buffer = value.buffer;
+      return value;
+    };
+  } catch {
+    const reader = body.getReader();
+    return async () => (await reader.read()).value;
+  }
 }
 
 export const recordingFiles: typeof native = {
@@ -55,11 +73,11 @@ export const recordingFiles: typeof native = {
         const response = await fetch(url, { signal, headers, cache: 'no-store' });
         if (response.status === PAST_THE_END) break;
         if (!response.ok || !response.body) return { refusedWith: response.status };
-        const reader = response.body.getReader();
-        for (let read = await reader.read(); !read.done; read = await reader.read()) {
-          hash.update(read.value);
-          await file.write(read.value);
-          onProgress((sizeBytes += read.value.length));
+        const read = readerOf(response.body);
+        for (let chunk = await read(); chunk; chunk = await read()) {
+          hash.update(chunk);
+          onProgress((sizeBytes += chunk.length));
+          await file.write(chunk);
         }
         // A host that ignores ranges has sent it all.
         if (response.status === 200) break;

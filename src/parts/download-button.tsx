@@ -5,7 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { findRecording } from '@/domain/audio/catalogue';
-import { isPending } from '@/domain/audio/download';
+import { isDownloaded, isPending } from '@/domain/audio/download';
 import type { SurahNumber } from '@/domain/quran/ayah';
 import { catalogueAtom } from '@/services/audio/catalogue';
 import { formatSize } from '@/services/audio/download-wording';
@@ -28,8 +28,8 @@ export function DownloadButton({ reciterId, surahId }: Props): ReactNode {
   const reciter = useAtomValue(catalogueAtom).find(({ id }) => id === reciterId);
   const recording = findRecording(reciter, surahId);
   const size = formatSize(recording?.sizeBytes ?? 0);
-  const isOffered = recording && !isPending(file) && file?.state !== 'downloaded';
-  if (!file && !recording) return null;
+  const isOffered = recording && !isPending(file);
+  if (isDownloaded(file) || (!file && !recording)) return null;
   return (
     <View style={styles.row}>
       {file && (
@@ -58,7 +58,7 @@ export function DownloadButton({ reciterId, surahId }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm, flexShrink: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm, flexGrow: 1, flexShrink: 1 },
   grow: { flexGrow: 1 },
   state: { flexGrow: 1, flexBasis: 120, gap: space.xs },
 });

@@ -1,4 +1,4 @@
-import { drag, inkOn, pageInView } from './support/reader';
+import { drag, inkOn, longPress, pageInView } from './support/reader';
 import { button, expect, test } from './support/test';
 
 async function goTo(page, text) {
@@ -147,4 +147,31 @@ test('hidden words come back by key and by tap, and a mistake is still marked ne
   await expect.poll(() => inkOn(page, 3)).toBeCloseTo(whole, 3);
   await page.reload();
   await expect(page.getByTestId('band-mistake')).toHaveCount(1);
+});
+
+test('in a list, a tap reveals a hidden word and a long press on it opens the menu', async ({ page }) => {
+  await page.goto('/page/3');
+  await page.getByRole('switch', { name: 'Translation' }).click();
+  await button(page, 'Reading options').click();
+  await page.getByRole('radio', { name: 'All', exact: true }).click();
+  await expect(button(page, 'Mistake')).toBeDisabled();
+  await page.getByTestId('ayah-2-6').click({ position: { x: 200, y: 30 } });
+  await expect(button(page, 'Mistake')).toBeEnabled();
+  await longPress(page, page.getByTestId('ayah-2-7'));
+  await expect(page.getByRole('dialog', { name: 'Al-Baqarah 2:7' })).toBeVisible();
+});
+
+test('coming back from a search hit to the page being read makes it the saved place again', async ({ page }) => {
+  await page.goto('/page/50');
+  await button(page, 'Search').click();
+  await page.getByRole('textbox').fill('2:255');
+  await page.getByTestId('search-hit-2-255').click();
+  await pageInView(page, 42);
+  await page.keyboard.press('ArrowLeft');
+  await pageInView(page, 43);
+  await button(page, 'Back').click();
+  await button(page, 'Back').click();
+  await pageInView(page, 50);
+  await page.goto('/');
+  await expect(page.getByTestId('continue-reading')).toContainText('Page 50');
 });

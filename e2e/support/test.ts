@@ -9,7 +9,7 @@ export { expect };
  * `server.intercept` may answer a request in its place, by returning true.
  */
 export const test = base.extend({
-  server: async ({}, provide) => {
+  server: async ({ browserName: _needsNoFixture }, provide) => {
     const serve = handler(TEST_FOLDERS);
     const server = { requests: [], intercept: (_request, _response) => false, isCut: false, serve };
     const listening = await listen((request, response) => {

@@ -2,7 +2,7 @@ import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import type { Inking } from '@/domain/mushaf/drawing';
 import { FLOW_PITCH, flowLayout, flowWords } from '@/domain/mushaf/flow-layout';
-import { wordAt, type PlacedWord } from '@/domain/mushaf/layout';
+import type { PlacedWord } from '@/domain/mushaf/layout';
 import type { AyahId } from '@/domain/quran/ayah';
 import { wordsOf } from '@/domain/quran/words';
 import { useAyahData, useTypeface } from '@/services/mushaf';
@@ -11,6 +11,7 @@ import { directionProps } from '@/ui/direction-props';
 import { useWidth } from '@/ui/use-width';
 import { Bands, type Marking } from './bands';
 import { LayoutCanvas } from './layout-canvas';
+import { WordPresses } from './word-presses';
 
 type Props = Inking &
   Omit<ViewProps, 'children'> &
@@ -23,12 +24,14 @@ type Props = Inking &
     align?: 'start' | 'center';
     markings?: readonly Marking[];
     onPressWord?: (word: PlacedWord) => void;
+    /** A long press, which may fall between words. */
+    onHoldWord?: (word?: PlacedWord) => void;
   }>;
 
 /** An ayah, or some of its words, drawn from the mushaf's font and flowed to the width at hand. */
 export function QuranText(props: Props): ReactNode {
   const { ayah, fromWord = 1, toWord = Infinity, size, align = 'start', markings = [], ...others } = props;
-  const { onPressWord, isHidden, glyphColors, ...view } = others;
+  const { onPressWord, onHoldWord, isHidden, glyphColors, ...view } = others;
   const typeface = useTypeface();
   const data = useAyahData(ayah);
   const [width, onLayout] = useWidth();
@@ -53,18 +56,10 @@ export function QuranText(props: Props): ReactNode {
       style={[styles.text, { minHeight: size * FLOW_PITCH }, view.style]}
     >
       {blocks.map((layout, index) => (
-        <Directed
-          key={index}
-          direction="ltr"
-          style={{ height: layout.height }}
-          onStartShouldSetResponder={onPressWord && (() => true)}
-          onResponderRelease={({ nativeEvent }) => {
-            const word = wordAt(layout, { x: nativeEvent.locationX, y: nativeEvent.locationY });
-            if (word) onPressWord?.(word);
-          }}
-        >
+        <Directed key={index} direction="ltr" style={{ height: layout.height }}>
           <Bands layout={layout} markings={markings} />
           <LayoutCanvas typeface={typeface!} layout={layout} isHidden={isHidden} glyphColors={glyphColors} />
+          {(onPressWord || onHoldWord) && <WordPresses layout={layout} onPress={onPressWord} onHold={onHoldWord} />}
         </Directed>
       ))}
     </View>

@@ -61,7 +61,8 @@ export function Slider(props: Props): ReactNode {
     <Directed
       direction={direction}
       testID={props.testID}
-      role="slider"
+      // Not `role`: only this name lets VoiceOver change the value.
+      accessibilityRole="adjustable"
       accessible
       focusable
       aria-label={label}

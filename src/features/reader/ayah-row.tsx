@@ -78,6 +78,7 @@ export const AyahRow = memo(function AyahRow({ ayah, isTranslated, aids }: Props
           isHidden={aids.isHidden}
           glyphColors={glyphColors}
           onPressWord={aids.tapWord}
+          onHoldWord={(held) => aids.openMenu({ ayah, word: held?.isMarker ? undefined : held?.word })}
         />
         {isTranslated && <Translations ayah={ayah} />}
       </Pressable>

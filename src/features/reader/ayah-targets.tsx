@@ -19,6 +19,7 @@ export function ayahButtonProps(id: AyahId, hint: string, openMenu: ReadingAids[
     accessibilityHint: hint,
     accessibilityActions: [{ name: 'activate' }],
     onAccessibilityAction: open,
+    onAccessibilityTap: open,
     ...directionProps('rtl', 'ar').props,
     // A click that no pointer made has no count of presses.
     ...{ onClick: ({ detail }: MouseEvent) => !detail && open() },

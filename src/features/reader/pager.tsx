@@ -1,5 +1,6 @@
 import {
   useEffect,
+  useEffectEvent,
   useImperativeHandle,
   useLayoutEffect,
   useMemo,
@@ -56,8 +57,9 @@ export function Pager({ page, expected, arrangement, aids, onTurn, onTap, ref }:
   /** The zoom that the sheet in view is drawn for. It follows a pinch once that ends. */
   const [drawnZoom, setDrawnZoom] = useState(1);
   const [sheet, count] = [sheetOf(page, arrangement), PAGE_COUNT / pagesPerSheet];
-  const [swipedTo, setSwipedTo] = useState<number>();
-  const wasSwiped = glides && swipedTo === sheet;
+  // A swipe ends in a glide. Any other change of sheet is shown at once.
+  const [wasSwiped, setSwiped] = useState(false);
+  useEffect(() => (wasSwiped ? afterPaint(() => setSwiped(false), GLIDE_MS) : undefined), [wasSwiped, sheet]);
   const slots = useDrawnSheets(
     sheet,
     expected && sheetOf(expected, arrangement),
@@ -66,9 +68,14 @@ export function Pager({ page, expected, arrangement, aids, onTurn, onTap, ref }:
   );
   const dragAxis = useRef<'turn' | 'pan'>(undefined);
 
-  useLayoutEffect(() => motion.slideTo(sheet * room.width, wasSwiped), [motion, sheet, room.width, wasSwiped]);
-  // A new page is read from its top right corner.
-  useLayoutEffect(() => motion.panBy({ x: -Infinity, y: Infinity }, arrangement), [motion, sheet, arrangement]);
+  const slideTo = useEffectEvent((offset: number) => motion.slideTo(offset, wasSwiped));
+  useLayoutEffect(() => slideTo(sheet * room.width), [sheet, room.width]);
+  // A new page is read from its top right corner. A change of room keeps the place on the page.
+  const pannedSheet = useRef(sheet);
+  useLayoutEffect(() => {
+    motion.panBy(pannedSheet.current === sheet ? { x: 0, y: 0 } : { x: -Infinity, y: Infinity }, arrangement);
+    pannedSheet.current = sheet;
+  }, [motion, sheet, arrangement]);
   useEffect(() => afterPaint(() => readAround(page), REST_MS), [page]);
 
   function zoomTo(zoom: number, focus: Point): void {
@@ -103,7 +110,7 @@ export function Pager({ page, expected, arrangement, aids, onTurn, onTap, ref }:
     if (wasPanning) return motion.panBy({ x: velocity.x * 0.15, y: velocity.y * 0.15 }, arrangement, glides);
     const step = turnOfSwipe(total.x, velocity.x, room.width);
     if (step === 0 || sheet + step < 0 || sheet + step >= count) return motion.slideTo(sheet * room.width, glides);
-    setSwipedTo(sheet + step);
+    setSwiped(glides);
     onTurn(step);
   }
   function tap(point: Point): void {

@@ -69,6 +69,11 @@ export function useReaderPlace(link: ReaderLink): ReaderPlace {
   }, [link, show]);
 
   const [navigation, isFocused] = [useNavigation<{ setParams: (params: object) => void }>(), useIsFocused()];
+  // Another reader, opened above this one, may have moved the saved place meanwhile.
+  useEffect(() => {
+    if (isFocused) show(now.current.ayah);
+  }, [isFocused, show]);
+
   useEffect(() => {
     if (place.ayah === now.current.linked) return;
     const tell = (): void => {

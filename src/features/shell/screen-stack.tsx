@@ -8,7 +8,12 @@ export function ScreenStack(): ReactNode {
   const { colors } = useTheme();
   return (
     <Stack
-      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
+      screenOptions={{
+        headerShown: false,
+        // From iOS 26 a swipe anywhere would go back, and that is the swipe that turns a page.
+        fullScreenGestureEnabled: false,
+        contentStyle: { backgroundColor: colors.background },
+      }}
       screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
     />
   );

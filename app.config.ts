@@ -21,8 +21,13 @@ const config: ExpoConfig = {
   android: {
     package: ID,
     adaptiveIcon: { foregroundImage: icon('adaptive'), monochromeImage: icon('monochrome'), backgroundColor: GREEN },
-    // Without these, expo-notifications silently sets alarms that may come an hour late.
-    permissions: ['android.permission.USE_EXACT_ALARM', 'android.permission.SCHEDULE_EXACT_ALARM'],
+    permissions: [
+      // Without these two, expo-notifications silently sets alarms that may come an hour late.
+      'android.permission.USE_EXACT_ALARM',
+      'android.permission.SCHEDULE_EXACT_ALARM',
+      // Without this, expo-sensors reads the compass only five times a second.
+      'android.permission.HIGH_SAMPLING_RATE_SENSORS',
+    ],
     blockedPermissions: [
       'android.permission.ACTIVITY_RECOGNITION',
       'android.permission.READ_EXTERNAL_STORAGE',

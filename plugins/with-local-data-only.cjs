@@ -9,7 +9,9 @@ const { join } = require('node:path');
 
 /** The folder of `src/device/private-folder.ts`, which holds the user's place and downloaded recitation. */
 const FOLDER = 'no-backup';
-const EXCLUDE = `<exclude domain="file" path="${FOLDER}" />`;
+/** On Android the pending reminders are kept here, and a week of prayer times gives the place away. */
+const REMINDERS = 'expo.modules.notifications.SharedPreferencesNotificationsStore.xml';
+const EXCLUDE = `<exclude domain="file" path="${FOLDER}" /><exclude domain="sharedpref" path="${REMINDERS}" />`;
 
 const ANDROID_RULES = {
   backup_rules: `<full-backup-content>${EXCLUDE}</full-backup-content>`,

@@ -34,6 +34,7 @@ describe('the native projects that prebuild writes', () => {
       'ACCESS_FINE_LOCATION',
       'FOREGROUND_SERVICE',
       'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
+      'HIGH_SAMPLING_RATE_SENSORS',
       'INTERNET',
       'MODIFY_AUDIO_SETTINGS',
       'SCHEDULE_EXACT_ALARM',

@@ -1,3 +1,4 @@
+import './device/random-values';
 import './services/messages';
 import './background-tasks';
 import 'expo-router/entry';

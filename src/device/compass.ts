@@ -35,6 +35,8 @@ export const compass = {
 
     Accelerometer.setUpdateInterval(INTERVAL_MS);
     Magnetometer.setUpdateInterval(INTERVAL_MS);
+    // It is only asked which way the screen is turned.
+    DeviceMotion.setUpdateInterval(10 * INTERVAL_MS);
     const subscriptions = [
       Accelerometer.addListener(({ x, y, z }) => {
         // iOS gives gravity; Android gives the push against it.

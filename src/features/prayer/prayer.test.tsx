@@ -114,3 +114,46 @@ test('refusing notifications disables the bells and says why', async () => {
   expect(screen.getByText('Reminders are off, because notifications are blocked')).toBeTruthy();
   expect(fakeNotifications.pending.size).toBe(0);
 });
+
+async function remindOfFajr() {
+  await act(async () => require('@/services/reminders/wishes').setPrayerReminder('fajr', true));
+  await settle();
+}
+
+test('reminders that a restore switched on ask for the permission that they lack', async () => {
+  await openInLondon();
+  await remindOfFajr();
+  expect(fajrs()).toEqual([]);
+  await press(screen.getByText('Allow'));
+  expect(fajrs()).toHaveLength(7);
+});
+
+test('a reminder that has just come does not come again when a fresh location moves its prayer', async () => {
+  fakeNotifications.permission = 'granted';
+  await openInLondon();
+  await remindOfFajr();
+  const [first] = fajrs();
+  jest.setSystemTime(first.at + 10_000);
+  fakeLocation.point = { ...LONDON, longitude: -1.2 };
+  await restartApp('/');
+  await pass(1000);
+  expect(require('@/services/prayer/place').getPlace().longitude).toBeCloseTo(-1.2);
+  expect(fajrs().map(({ id }) => id)).not.toContain(first.id);
+});
+
+test('a bell switched off while its reminders are still being set leaves none', async () => {
+  fakeNotifications.permission = 'granted';
+  await openInLondon();
+  const { notifications } = require('@/device/notifications');
+  const { schedule } = notifications;
+  let letGo;
+  jest
+    .spyOn(notifications, 'schedule')
+    .mockImplementationOnce((one) => new Promise((go) => (letGo = go)).then(() => schedule(one)));
+  await remindOfFajr();
+  await act(async () => require('@/services/reminders/wishes').setPrayerReminder('fajr', false));
+  await settle();
+  letGo();
+  await settle();
+  expect(fajrs()).toEqual([]);
+});

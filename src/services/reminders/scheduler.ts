@@ -8,7 +8,7 @@ import { loadMessages } from '../messages';
 import { showNotice } from '../notices';
 import { loadTimetable } from '../prayer/timetable';
 import { store } from '../store';
-import { allowReminders, checkReminderPermission, nameChannels } from './permission';
+import { allowReminders, checkReminderPermission, nameChannels, reminderPermissionAtom } from './permission';
 import { dailyRemindersAtom, prayerRemindersAtom } from './wishes';
 import { wordReminder } from './wording';
 
@@ -20,13 +20,22 @@ const LEAD_MS = 1000;
 /** What the system held after the last rescheduling, soonest first. */
 export const scheduledAtom = atom<readonly Notification[] | undefined>(undefined);
 
+/** A fresh location can move a prayer a little later just after its reminder came. It must not come again. */
+const SAME_REMINDER_MS = 15 * 60_000;
+const cameAt = new Map<string, number>();
+
 async function wanted(): Promise<Notification[]> {
   if ((await checkReminderPermission()) !== 'granted') return [];
   await loadMessages();
   const timetable = await loadTimetable();
   const { prayers, sound } = store.get(prayerRemindersAtom);
   const wishes = { prayers, daily: store.get(dailyRemindersAtom), timetable, deviceZone: deviceZone() };
-  return planReminders(wishes, Date.now()).map((planned) => {
+  const now = Date.now();
+  for (const { id, at } of planReminders(wishes, now - SAME_REMINDER_MS)) if (at <= now) cameAt.set(id, at);
+  const toCome = planReminders(wishes, now).filter(
+    ({ id, at }) => at - (cameAt.get(id) ?? -Infinity) > SAME_REMINDER_MS,
+  );
+  return toCome.map((planned) => {
     const { id, at, link } = planned;
     return { id, at, link, sound, ...wordReminder(planned) };
   });
@@ -62,8 +71,16 @@ export function reschedule(): Promise<void> {
   return waiting;
 }
 
+/** After a restore on a new device, reminders are on before the system has been asked. */
+function askIfNeeded(): void {
+  const areWanted = store.get(prayerRemindersAtom).prayers.length + store.get(dailyRemindersAtom).length > 0;
+  if (!areWanted || store.get(reminderPermissionAtom) !== 'askable') return;
+  const action = { label: t`Allow`, run: () => void allowReminders() };
+  showNotice({ message: t`Reminders need your permission to show notifications.`, isFailure: true, action });
+}
+
 export function rescheduleOrTell(): void {
-  reschedule().catch(() => {
+  reschedule().then(askIfNeeded, () => {
     const action = { label: t`Try again`, run: rescheduleOrTell };
     showNotice({ message: t`Your reminders could not be set.`, isFailure: true, action });
   });

@@ -157,7 +157,10 @@ test('killed while downloading', async ({ context }) => {
       // What was under way either finishes by itself or was never queued. Nothing is left stuck or failed.
       for (const surah of SURAHS) await expect(row(page, surah)).toContainText(/· (Downloaded|Not downloaded)/);
       for (const surah of SURAHS.slice(1)) {
-        if (await isDownloaded(page, surah).isVisible()) await isDownloaded(page, surah).click();
+        if (await isDownloaded(page, surah).isVisible()) {
+          await isDownloaded(page, surah).click();
+          await button(page.getByRole('dialog'), /^Delete/).click();
+        }
         await expect(row(page, surah)).toContainText('Not downloaded');
         confirmed.delete(surah);
       }

@@ -7,6 +7,7 @@ import { SAMPLE_BACKUP } from './sample-backup';
 import { makeTestBuild } from './test-build';
 import { TEST_FOLDERS } from './test-folders';
 import { launchOptions } from '../scripts/browser';
+import { runTool } from '../scripts/run-tool';
 
 const USER_VERSION_AT = 60;
 
@@ -25,6 +26,7 @@ const folder = `test/fixtures/database-${database.readUInt32BE(USER_VERSION_AT)}
 mkdirSync(folder, { recursive: true });
 writeFileSync(`${folder}/backup.json`, backup);
 writeFileSync(`${folder}/quran-reader.db`, database);
+runTool('prettier', '--write', `${folder}/backup.json`);
 console.log(`Wrote ${folder}`);
 await browser.close();
 await server.close();

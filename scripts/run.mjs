@@ -18,7 +18,8 @@ const isPacking = ['pack', 'publish'].includes(process.env.npm_command) || proce
 if (command === 'pack' && !isPacking) process.exit(0);
 
 process.env.EXPO_NO_TELEMETRY ??= '1';
-if (changedAt('node_modules/.package-lock.json') < changedAt('package-lock.json')) {
+// In an install from git, npm has installed the packages itself.
+if (!process.env._PACOTE_NO_PREPARE_ && changedAt('node_modules/.package-lock.json') < changedAt('package-lock.json')) {
   run('npm', 'ci', '--ignore-scripts', '--include=dev');
 }
 if (command !== 'serve') run(process.execPath, '--import', 'tsx', 'pipeline/build-content.ts');

@@ -4,7 +4,6 @@ import 'expo';
 import { ExpoRoot } from 'expo-router';
 import { renderRootComponent } from 'expo-router/build/renderRootComponent';
 import type { ComponentProps, ComponentType } from 'react';
-import { loadSharedCodeOnDemand } from '@/device/shared-code';
 import { lazyPart } from '@/ui/lazy-part';
 
 type Routes = ComponentProps<typeof ExpoRoot>['context'];
@@ -27,5 +26,4 @@ const routes = Object.assign((key: string) => screens.get(key) ?? eager(key), {
   keys: () => [...eager.keys(), ...lazy.keys()],
 }) as Routes;
 
-loadSharedCodeOnDemand();
 renderRootComponent(() => <ExpoRoot context={routes} />);

@@ -4,7 +4,8 @@ import ranges from '../../data/rabbana-ranges.json';
 export type RabbanaRange = Readonly<{
   ayahs: readonly AyahId[];
   firstWord: number;
-  lastWord: number;
+  /** Absent where the dua ends with its ayah. */
+  lastWord?: number;
   cutMs: readonly number[];
 }>;
 

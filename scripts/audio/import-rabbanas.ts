@@ -3,7 +3,6 @@ import { join } from 'node:path';
 import { RABBANA_FOLDER, type RabbanaIndex } from '@/domain/audio/catalogue';
 import { RECITERS } from '@/domain/audio/reciters';
 import { RABBANA_RANGES, type RabbanaRange } from '../../pipeline/collections/rabbana-ranges';
-import { quranSource } from '../../pipeline/quran/source';
 import { forgetFetched, Missing, readAyahs, type Importing } from './ayah-files';
 import { cut } from './cut';
 import { joinParts } from './join';
@@ -22,10 +21,10 @@ export function readRabbanaIndex(library: string): RabbanaIndex | undefined {
 /** Only the dua's words, or undefined where a time lies outside its file and the whole ayah has to do. */
 async function trimmed(
   parts: readonly Mp3[],
-  { ayahs, firstWord, lastWord, cutMs }: RabbanaRange,
+  { firstWord, lastWord, cutMs }: RabbanaRange,
 ): Promise<Mp3[] | undefined> {
   const fromMs = firstWord > 1 ? cutMs[0] : undefined;
-  const toMs = lastWord < quranSource()[ayahs.at(-1)! - 1]!.words.length ? cutMs[1] : undefined;
+  const toMs = lastWord === undefined ? undefined : cutMs[1];
   if ((fromMs ?? 0) >= durationMs(parts[0]!) || (toMs ?? 0) > durationMs(parts.at(-1)!)) return undefined;
   const cutParts: Mp3[] = [];
   for (const [index, part] of parts.entries()) {

@@ -8,18 +8,30 @@ export type NowPlaying = Readonly<{ title: string; artist: string }>;
 const STATUS_INTERVAL_MS = 50;
 /** Events sent before a seek can arrive after it. */
 const STALE_FOR_MS = 500;
+const STALLED_AFTER_MS = 30_000;
 
 let player: AudioPlayer | undefined;
 let listener: (status: PlayerStatus) => void = () => {};
 let onLoad: ((status: AudioStatus) => void) | undefined;
 let soughtAt = 0;
 let isWanted = false;
+let patience: ReturnType<typeof setTimeout> | undefined;
+
+/** iOS reports no error for a stream that has stalled, and would wait for it for ever. */
+function watchForStall(isWaiting: boolean): void {
+  if (!isWaiting) return void (patience = void clearTimeout(patience));
+  patience ??= setTimeout(() => {
+    patience = undefined;
+    if (player) report({ ...player.currentStatus, error: 'The recording has stalled.' });
+  }, STALLED_AFTER_MS);
+}
 
 function report(status: AudioStatus): void {
   if (onLoad) return onLoad(status);
   const seconds = player && Date.now() - soughtAt < STALE_FOR_MS ? player.currentTime : status.currentTime;
   // Each platform has its own word for waiting for data, which neither always counts as playing.
   const isWaiting = status.playbackState === 'buffering' || status.timeControlStatus === 'waitingToPlayAtSpecifiedRate';
+  watchForStall(isWanted && isWaiting && !status.error);
   listener({
     positionMs: seconds * 1000,
     isPlaying: status.playing || (isWanted && isWaiting),
@@ -57,9 +69,11 @@ export const audioPlayer = {
         // The event may be the last of the file before, so the player itself is asked.
         if (!error && !(loading.isLoaded && loading.duration > 0)) return;
         onLoad = undefined;
+        watchForStall(false);
         if (error) failed(new Error(error));
         else loaded();
       };
+      watchForStall(true);
       loading.pause();
       loading.replace({ uri });
     });
@@ -89,6 +103,7 @@ export const audioPlayer = {
   },
   close: (): void => {
     audioPlayer.pause();
+    watchForStall(false);
     player?.clearLockScreenControls();
     player?.remove();
     player?.release();

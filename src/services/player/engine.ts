@@ -161,6 +161,8 @@ function onStatus(status: PlayerStatus): void {
   const track = store.get(trackAtom);
   if (!isCued || !track) return;
   if (status.hasFailed) return void fail(track);
+  // After a call iOS resumes at the normal speed.
+  if (status.isPlaying && !store.get(isPlayingAtom)) applySound(track);
   if (!status.hasEnded) store.set(isPlayingAtom, status.isPlaying);
   store.set(positionSecondsAtom, Math.floor(status.positionMs / 1000));
   if ('step' in track) followRecitation(track, status);

@@ -125,7 +125,7 @@ test('killed while counting', async ({ context }) => {
 test('killed while importing', async ({ context }) => {
   const ROWS = 400;
   let [files, isConfirmed] = [0, false];
-  await killRepeatedly(context, {
+  const last = await killRepeatedly(context, {
     seed: 4,
     link: () => '/settings/backup',
     withinMs: 250,
@@ -141,6 +141,9 @@ test('killed while importing', async ({ context }) => {
       isConfirmed = true;
     },
   });
+  await confirmImport(last);
+  await last.reload();
+  expect(JSON.parse(await saveBackup(last)).bookmarks).toHaveLength((files + 1) * ROWS);
 });
 
 test('killed while downloading', async ({ context }) => {
@@ -148,7 +151,7 @@ test('killed while downloading', async ({ context }) => {
   const confirmed = new Set();
   const row = (page, surah) => page.getByTestId(`download-${surah}`);
   const isDownloaded = (page, surah) => button(row(page, surah), /^Delete/);
-  await killRepeatedly(context, {
+  const last = await killRepeatedly(context, {
     seed: 5,
     link: () => '/downloads/husary',
     withinMs: 400,
@@ -176,4 +179,6 @@ test('killed while downloading', async ({ context }) => {
       await Promise.allSettled(wanted.map(download));
     },
   });
+  await button(row(last, 2), /^Download /).click();
+  await expect(isDownloaded(last, 2)).toBeVisible();
 });

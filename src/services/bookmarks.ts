@@ -24,21 +24,23 @@ export function toBookmarkRow(bookmark: Bookmark): Row {
   };
 }
 
-function fromRow({ kind, ayahId, endAyahId, note, tags, createdAt }: Row): Bookmark {
+export function fromBookmarkRow({ kind, ayahId, endAyahId, note, tags, createdAt }: Row): Bookmark {
   const place = { kind: kind as Bookmark['kind'], ayah: ayahId as AyahId, endAyah: (endAyahId ?? undefined) as AyahId };
-  return { ...place, note, tags: JSON.parse(tags), createdAt };
+  return { ...place, note, tags: tagsOfRow({ tags }), createdAt };
 }
 
-/** The newest first. */
-export const bookmarksAtom = atom((get) =>
+/** The newest first. There may be thousands, so a row becomes a `Bookmark` only when it is about to be shown. */
+export const bookmarkRowsAtom = atom((get) =>
   get(table.rowsAtom)
-    ?.map(fromRow)
+    ?.slice()
     .sort((one, other) => other.createdAt - one.createdAt),
 );
 
+export const tagsOfRow = ({ tags }: Pick<Row, 'tags'>): string[] => JSON.parse(tags);
+
 export const bookmarkIdsAtom = atom((get): ReadonlySet<string> => new Set(get(table.rowsAtom)?.map(({ id }) => id)));
 
-export const loadBookmarks = async (): Promise<Bookmark[]> => (await table.all()).map(fromRow);
+export const loadBookmarks = async (): Promise<Bookmark[]> => (await table.all()).map(fromBookmarkRow);
 
 export const saveBookmark = (bookmark: Bookmark): Promise<boolean> => table.put([toBookmarkRow(bookmark)]);
 
@@ -51,7 +53,7 @@ export async function removeBookmark(bookmark: Bookmark): Promise<boolean> {
 export async function toggleBookmark(place: BookmarkPlace): Promise<void> {
   const id = bookmarkId(place);
   const existing = (await table.all()).find((row) => row.id === id);
-  if (existing) await removeBookmark(fromRow(existing));
+  if (existing) await removeBookmark(fromBookmarkRow(existing));
   else if (await saveBookmark({ ...place, note: '', tags: [], createdAt: Date.now() }))
     showNotice({ message: t`Bookmark added` });
 }

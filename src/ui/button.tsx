@@ -13,15 +13,26 @@ const KINDS = {
   plain: { ground: undefined, tone: 'accent' },
 } as const;
 
-type Props = Omit<TouchableProps, 'children'> & { label: string; kind?: keyof typeof KINDS; icon?: LucideIcon };
+type Props = Omit<TouchableProps, 'children'> & {
+  label: string;
+  kind?: keyof typeof KINDS;
+  icon?: LucideIcon;
+  maxFontSizeMultiplier?: number;
+};
 
-export function Button({ label, kind = 'primary', icon, style, ...rest }: Props): ReactNode {
+export function Button({ label, kind = 'primary', icon, maxFontSizeMultiplier, style, ...rest }: Props): ReactNode {
   const { colors } = useTheme();
   const { ground, tone } = KINDS[kind];
   return (
     <Touchable style={[styles.button, ground && { backgroundColor: colors[ground] }, style]} {...rest}>
       {icon && <Icon icon={icon} tone={tone} size={20} />}
-      <Text variant="label" tone={tone} align="center" style={styles.label}>
+      <Text
+        variant="label"
+        tone={tone}
+        align="center"
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

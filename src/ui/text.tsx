@@ -37,7 +37,7 @@ export function Text(props: TextProps): ReactNode {
   const spoken = language ?? (script ? FACES[script].language : theme.language);
   const face = script ? FACES[script] : spoken === 'ur' && variant !== 'display' ? FACES.urdu : undefined;
   const { size: variantSize, weight, leading } = VARIANTS[variant];
-  const fontSize = (size ?? variantSize) * textScale(rest.maxFontSizeMultiplier);
+  const fontSize = (size ?? variantSize) * textScale(rest.allowFontScaling === false ? 1 : rest.maxFontSizeMultiplier);
   const directed = directionProps(directionOf(spoken), spoken);
   const look: TextStyle = {
     color: theme.colors[tone],

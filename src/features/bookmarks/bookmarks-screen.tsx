@@ -2,11 +2,11 @@ import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import BookmarkIcon from 'lucide-react-native/icons/bookmark';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { bookmarkId, tidyTags, type Bookmark } from '@/domain/bookmark';
-import { bookmarksAtom } from '@/services/bookmarks';
+import { bookmarkId, type Bookmark } from '@/domain/bookmark';
+import { databaseStateAtom } from '@/services/db/problems';
 import { Button } from '@/ui/button';
 import { Choice } from '@/ui/choice';
 import { List } from '@/ui/list';
@@ -15,34 +15,29 @@ import { Screen } from '@/ui/screen';
 import { StateMessage } from '@/ui/state-message';
 import { BookmarkEditor } from './bookmark-editor';
 import { BookmarkRow } from './bookmark-row';
-
-const MOST_TAG_FILTERS = 50;
+import { useBookmarkList } from './use-bookmark-list';
 
 export function BookmarksScreen(): ReactNode {
   const { t } = useLingui();
-  const bookmarks = useAtomValue(bookmarksAtom);
+  const { shown, showMore, tags, tag, chooseTag } = useBookmarkList();
+  const isUnreadable = ['newer', 'unreadable'].includes(useAtomValue(databaseStateAtom));
   const [editing, setEditing] = useState<Bookmark>();
-  const [chosenTag, setChosenTag] = useState('');
-  const tags = useMemo(
-    () => tidyTags([...new Set(bookmarks?.flatMap((bookmark) => bookmark.tags))]).slice(0, MOST_TAG_FILTERS),
-    [bookmarks],
-  );
-  const tag = tags.includes(chosenTag) ? chosenTag : '';
-  const shown = useMemo(
-    () =>
-      tag
-        ? bookmarks?.filter((bookmark) => bookmark.tags.some((own) => own.toLowerCase() === tag.toLowerCase()))
-        : bookmarks,
-    [bookmarks, tag],
-  );
 
+  if (isUnreadable && !shown?.length) {
+    const action = { label: t`Restore`, onPress: () => router.push('/settings/backup') };
+    return (
+      <Screen title={t`Bookmarks`}>
+        <StateMessage icon={BookmarkIcon} title={t`Your data could not be opened`} action={action} />
+      </Screen>
+    );
+  }
   const filter = tags.length > 0 && (
     <ScrollView horizontal showsHorizontalScrollIndicator={false}>
       <Choice
         label={t`Tags`}
         layout="chips"
         value={tag}
-        onChange={setChosenTag}
+        onChange={chooseTag}
         options={[{ value: '', label: t`All` }, ...tags.map((value) => ({ value, label: value }))]}
       />
     </ScrollView>
@@ -66,6 +61,8 @@ export function BookmarksScreen(): ReactNode {
             data={shown}
             keyExtractor={bookmarkId}
             estimatedItemSize={72}
+            onEndReached={showMore}
+            onEndReachedThreshold={2}
             renderItem={({ item }) => <BookmarkRow bookmark={item} onEdit={setEditing} />}
           />
         </GestureHandlerRootView>

@@ -7,7 +7,7 @@ const SHORT_PHRASE = 40;
 
 export function PhraseText({ name, arabic, translation }: Wording): ReactNode {
   const isShort = name.length <= SHORT_PHRASE;
-  const centred = { align: 'center', maxFontSizeMultiplier: 1.3 } as const;
+  const centred = { align: 'center', maxFontSizeMultiplier: 1 } as const;
   return (
     <>
       {!!arabic && (

@@ -42,6 +42,7 @@ export function TasbeehScreen(): ReactNode {
             kind="secondary"
             icon={SlidersHorizontal}
             label={t`Phrase and target`}
+            maxFontSizeMultiplier={1.3}
             style={styles.edit}
             onPress={() => setDialog('edit')}
           />

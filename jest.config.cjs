@@ -40,4 +40,4 @@ function project({ watchPlugins, ...preset }) {
   };
 }
 
-module.exports = { projects: [project(ios), project(android)], testTimeout: 120_000 };
+module.exports = { projects: [project(ios), project(android)], testTimeout: 120_000, maxWorkers: '100%' };

@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 import { launchOptions } from './scripts/browser';
 
 export default defineConfig({
@@ -6,7 +7,7 @@ export default defineConfig({
   outputDir: '.build/e2e-results',
   globalSetup: './e2e/support/set-up.ts',
   fullyParallel: true,
-  workers: '75%',
+  workers: Math.max(2, availableParallelism() - 1),
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'dot',

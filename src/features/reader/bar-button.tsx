@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, type IconProps } from '@/ui/icon';
 import { Text } from '@/ui/text';
@@ -8,7 +8,7 @@ import { Touchable, type TouchableProps } from '@/ui/touchable';
 type Props = Omit<TouchableProps, 'children'> &
   Pick<IconProps, 'icon' | 'filled'> & { caption: string; isOn?: boolean };
 
-export function BarButton({ icon, filled, caption, isOn, ...touchable }: Props): ReactNode {
+export const BarButton = memo(function BarButton({ icon, filled, caption, isOn, ...touchable }: Props): ReactNode {
   const tone = isOn ? 'accent' : 'muted';
   return (
     <Touchable style={styles.button} {...touchable}>
@@ -18,7 +18,7 @@ export function BarButton({ icon, filled, caption, isOn, ...touchable }: Props):
       </Text>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: { flexGrow: 1, flexShrink: 1, alignItems: 'center', justifyContent: 'center', paddingVertical: space.xs },

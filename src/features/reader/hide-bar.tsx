@@ -14,6 +14,7 @@ import { useShortcuts } from '@/parts/use-shortcuts';
 import { loadAyahText } from '@/services/mushaf';
 import { mistakesAtom, toggleMistake } from '@/services/word-mistakes';
 import { COLUMN_WIDTH } from '@/ui/theme';
+import { useStableCallback } from '@/ui/use-stable-callback';
 import { BarButton } from './bar-button';
 import type { HideAndReveal } from './use-hide-and-reveal';
 
@@ -44,8 +45,11 @@ export function HideBar({ hide, hiding, inView, turnOnward, onReveal }: Props): 
     }
     turnOnward();
   }
-  const [nextWord, nextAyah] = [() => void revealNext('word'), () => void revealNext('ayah')];
-  const markMistake = (): void => void (lastRevealed && toggleMistake(lastRevealed));
+  const nextWord = useStableCallback(() => void revealNext('word'));
+  const nextAyah = useStableCallback(() => void revealNext('ayah'));
+  const markMistake = useStableCallback(() => void (lastRevealed && toggleMistake(lastRevealed)));
+  const hideAgain = useStableCallback(() => hide.hide(hiding.keepsFirstWords));
+  const showAll = useStableCallback(hide.showAll);
   useShortcuts({ ' ': nextWord, Enter: nextAyah, m: markMistake });
 
   return (
@@ -60,8 +64,8 @@ export function HideBar({ hide, hiding, inView, turnOnward, onReveal }: Props): 
         disabled={!lastRevealed}
         onPress={markMistake}
       />
-      <BarButton icon={EyeOff} caption={t`Hide again`} onPress={() => hide.hide(hiding.keepsFirstWords)} />
-      <BarButton icon={Eye} caption={t`Show all`} onPress={hide.showAll} />
+      <BarButton icon={EyeOff} caption={t`Hide again`} onPress={hideAgain} />
+      <BarButton icon={Eye} caption={t`Show all`} onPress={showAll} />
     </View>
   );
 }

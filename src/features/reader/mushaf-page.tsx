@@ -8,6 +8,7 @@ import { Bands } from '@/parts/bands';
 import { LayoutCanvas } from '@/parts/layout-canvas';
 import { useTajweedColors } from '@/parts/use-tajweed-colors';
 import { usePageData, useTypeface } from '@/services/mushaf';
+import { useAfterPaint } from './after-paint';
 import { AyahTargets } from './ayah-targets';
 import type { ReadingAids } from './reading-aids';
 
@@ -27,6 +28,7 @@ export const MushafPage = memo(function MushafPage(props: Props): ReactNode {
   const typeface = useTypeface();
   const data = usePageData(page);
   const glyphColors = useTajweedColors(page);
+  const hasTargets = useAfterPaint(isInView);
   const { first } = pageRange(page);
   const layout = useMemo(
     () => typeface && data && layoutPage(typeface.table, data, first, size),
@@ -49,7 +51,7 @@ export const MushafPage = memo(function MushafPage(props: Props): ReactNode {
         isHidden={aids.isHidden}
         glyphColors={glyphColors}
       />
-      {isInView && <AyahTargets layout={layout} first={first} ayahs={data.ayahs} openMenu={aids.openMenu} />}
+      {hasTargets && <AyahTargets layout={layout} first={first} ayahs={data.ayahs} openMenu={aids.openMenu} />}
     </View>
   );
 });

@@ -1,4 +1,4 @@
-import { memo, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { memo, useDeferredValue, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { Divider } from '@/ui/divider';
 import { List, type ListRef } from '@/ui/list';
 import { Loading } from '@/ui/loading';
@@ -12,6 +12,7 @@ import { SourceChoice } from './source-choice';
 import { useSearch, type Result } from './use-search';
 
 const FIRST_ROWS = 30;
+const AT_ONCE = 2;
 
 type Props = Readonly<{ query: string; onSuggest: (query: string) => void }>;
 
@@ -24,9 +25,11 @@ export const SearchResults = memo(function SearchResults({ query, onSuggest }: P
 
   // The list measures out all that it is given, so it gets the rest only once it is scrolled.
   const [scrolled, setScrolled] = useState<Result>();
+  // An empty list has no rows to use again, so it shows the first few and makes the others after that frame.
+  const firstRows = useDeferredValue(!!result) ? FIRST_ROWS : AT_ONCE;
   const ayahs = useMemo(
-    () => result?.ayahs.slice(0, scrolled === result ? undefined : FIRST_ROWS) ?? [],
-    [result, scrolled],
+    () => result?.ayahs.slice(0, scrolled === result ? undefined : firstRows) ?? [],
+    [result, scrolled, firstRows],
   );
 
   const isPlaceAlone = places.length > 0 && !result;

@@ -18,7 +18,8 @@ beforeAll(() => jest.spyOn(console, 'warn').mockImplementation());
 
 const notice = () => screen.getByTestId('notice');
 async function press(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
+  // A notice comes last, and the screen beneath it may offer the same action.
+  fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
   await settle();
 }
 async function go(link) {

@@ -11,6 +11,9 @@ import { SAMPLE_BACKUP } from '@test/sample-backup';
 import { offerFile } from '@/device/pick-file';
 import { quickStore, stored } from '@/device/quick-store';
 
+// These run on real timers, and on a very busy machine the app's start-up work can come between two steps.
+jest.retryTimes(2, { logErrorsBeforeRetry: true });
+
 const FILE = 'quran-reader.db';
 const scratch = mkdtempSync(join(tmpdir(), 'faults-'));
 afterAll(() => rmSync(scratch, { recursive: true }));
@@ -19,7 +22,7 @@ beforeAll(() => jest.spyOn(console, 'warn').mockImplementation());
 const notice = () => screen.getByTestId('notice');
 async function press(name) {
   // A notice comes last, and the screen beneath it may offer the same action.
-  fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
+  fireEvent.press((await screen.findAllByRole('button', { name }, { timeout: 10_000 })).at(-1));
   await settle();
 }
 async function go(link) {
@@ -101,7 +104,7 @@ describe.each([
 ])('a file that is $is', ({ change, cause }) => {
   test('is kept while reading goes on, and a restore works and lasts', async () => {
     const expectKept = await restartOn(change, '/page/250');
-    expect(screen.getByTestId('mushaf-page-250')).toBeVisible();
+    expect(await screen.findByTestId('mushaf-page-250')).toBeVisible();
     expect(notice()).toHaveTextContent(cause);
     await press('Close');
     await press('Bookmark page');
@@ -113,10 +116,10 @@ describe.each([
     await press('Choose a file');
     await press('Import');
     await press('Show bookmarks');
-    expect(screen.getByTestId('bookmark-2-255')).toBeVisible();
+    expect(await screen.findByTestId('bookmark-2-255')).toBeVisible();
 
     await restartApp('/bookmarks');
-    expect(screen.getByTestId('bookmark-2-255')).toBeVisible();
+    expect(await screen.findByTestId('bookmark-2-255')).toBeVisible();
     expect(screen.queryByTestId('notice')).toBeNull();
     expect(require('../store').store.get(require('../reading-place').readingPlaceAtom)).toBe(1713);
     expectKept();

@@ -8,7 +8,7 @@ const LABELS = {
   juz: /^([jc]u[zs]+u?|juzuk|(si)?paa?rah?|(ال)?ج[زذ][ءو]?|س?ي?پاره)$/,
   page: /^(p|pg|page|hal|halaman|sayfa|safh?ah?|(ال)?صفحه)$/,
   hizb: /^(hizb|(ال)?حزب)$/,
-  filler: /^(no|number|nomor|ke|the|of|رقم|نمبر)$/,
+  filler: /^(no|number|nomor|ke|the|of|shar(i|ee)f|رقم|نمبر|شريف)$/,
 };
 
 export type Label = keyof typeof LABELS;

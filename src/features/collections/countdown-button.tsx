@@ -3,53 +3,50 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLocale } from '@/services/locale';
+import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
+import { Star } from '@/ui/star';
 import { Text } from '@/ui/text';
-import { radius, space, useTheme } from '@/ui/theme';
-import { Touchable } from '@/ui/touchable';
+import { space } from '@/ui/theme';
 
-type Props = Readonly<{ left: number; repeat: number; onPress: () => void }>;
+const HEIGHT = 64;
 
-/** Counts an item down to zero, and fills as it goes. It stays enabled at zero, so that it keeps the keyboard's focus. */
-export function CountdownButton({ left, repeat, onPress }: Props): ReactNode {
+type Props = Readonly<{ left: number; onPress: () => void }>;
+
+/**
+ * Counts an item down to zero. The number stands beside the button, where the thumb does not cover it.
+ * The button stays enabled at zero, so that it keeps the keyboard's focus.
+ */
+export function CountdownButton({ left, onPress }: Props): ReactNode {
   const { t } = useLingui();
-  const { colors } = useTheme();
   const count = useLocale().formatDigits(left);
   const isDone = left === 0;
   return (
-    <Touchable
-      aria-label={isDone ? t`Done` : t`Count. Left to say: ${count}`}
-      style={[styles.button, { backgroundColor: isDone ? colors.accentSoft : colors.accent }]}
-      onPress={onPress}
-    >
-      {isDone ? (
-        <Icon icon={Check} tone="accent" />
-      ) : (
-        <Text variant="title" tone="onAccent" language="en">
-          {count}
-        </Text>
-      )}
-      <Text variant="label" tone={isDone ? 'accent' : 'onAccent'} style={styles.label}>
-        {isDone ? t`Done` : t`Tap to count`}
-      </Text>
-      {!isDone && (
-        <View style={[styles.said, { width: `${100 - (100 * left) / repeat}%`, backgroundColor: colors.gold }]} />
-      )}
-    </Touchable>
+    <View style={styles.row}>
+      <View aria-hidden>
+        <Star size={HEIGHT} tone="accent" fill="accentSoft">
+          {isDone ? (
+            <Icon icon={Check} tone="accent" />
+          ) : (
+            <Text variant="title" size={left < 100 ? 26 : 20} tone="accent" language="en" allowFontScaling={false}>
+              {count}
+            </Text>
+          )}
+        </Star>
+      </View>
+      <Button
+        kind={isDone ? 'secondary' : 'primary'}
+        label={isDone ? t`Done` : t`Tap to count`}
+        aria-label={isDone ? t`Done` : t`Count. Left to say: ${count}`}
+        maxFontSizeMultiplier={1.4}
+        style={styles.button}
+        onPress={onPress}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  button: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.md,
-    minHeight: 60,
-    borderRadius: radius.md,
-    overflow: 'hidden',
-    userSelect: 'none',
-  },
-  label: { flexShrink: 1 },
-  said: { position: 'absolute', start: 0, bottom: 0, height: 5 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, userSelect: 'none' },
+  button: { flex: 1, minHeight: HEIGHT },
 });

@@ -34,6 +34,19 @@ export function BookmarkEditor({
     if (await saveBookmark(edited)) onClose();
     else setState('failed');
   }
+  const buttons = (
+    <ButtonRow>
+      <Button kind="plain" label={isChanged ? t`Discard` : t`Cancel`} onPress={onClose} />
+      <Button label={t`Save`} onPress={save} />
+    </ButtonRow>
+  );
+  if (state === 'leaving') {
+    return (
+      <Sheet title={t`Save your changes?`} onClose={() => setState('editing')}>
+        {buttons}
+      </Sheet>
+    );
+  }
   return (
     <Sheet title={bookmarkTitle(bookmark)} onClose={isChanged ? () => setState('leaving') : onClose}>
       <TextField
@@ -51,17 +64,12 @@ export function BookmarkEditor({
         onChangeText={setTags}
         onSubmitEditing={save}
       />
-      {state !== 'editing' && (
+      {state === 'failed' && (
         <Text role="alert" tone="danger">
-          {state === 'leaving'
-            ? t`Save your changes?`
-            : t`That was not saved. Please try again, and check that the device has free space.`}
+          {t`That was not saved. Please try again, and check that the device has free space.`}
         </Text>
       )}
-      <ButtonRow>
-        <Button kind="plain" label={isChanged ? t`Discard` : t`Cancel`} onPress={onClose} />
-        <Button label={t`Save`} onPress={save} />
-      </ButtonRow>
+      {buttons}
     </Sheet>
   );
 }

@@ -26,7 +26,7 @@ type Props = Readonly<{ bookmark: Bookmark; onEdit: (bookmark: Bookmark) => void
 
 export const BookmarkRow = memo(function BookmarkRow({ bookmark, onEdit }: Props): ReactNode {
   const { t } = useLingui();
-  const { formatDate } = useLocale();
+  const { formatDate, language } = useLocale();
   const { colors } = useTheme();
   const swipedAt = useRef(0);
   const { kind, ayah, note, tags, createdAt } = bookmark;
@@ -34,6 +34,11 @@ export const BookmarkRow = memo(function BookmarkRow({ bookmark, onEdit }: Props
   const testID = `bookmark-${kind === 'page' ? `page-${pageOf(ayah)}` : ayahKey(ayah).replace(':', '-')}`;
   const unlessSwiped = (action: () => unknown) => (): void =>
     void (Date.now() - swipedAt.current > CLICK_AFTER_SWIPE_MS && action());
+  // In the Urdu interface, what is written in Arabic letters is Urdu, and takes its face.
+  function languageOf(text: string): string {
+    const byScript = languageByScript(text);
+    return byScript === 'ar' && language === 'ur' ? language : byScript;
+  }
   const remove = (): Promise<boolean> => removeBookmark(bookmark);
 
   return (
@@ -46,7 +51,7 @@ export const BookmarkRow = memo(function BookmarkRow({ bookmark, onEdit }: Props
           <Text variant="label" size={16}>
             {title}
           </Text>
-          {!!note && <Text language={languageByScript(note)}>{note}</Text>}
+          {!!note && <Text language={languageOf(note)}>{note}</Text>}
           <View style={styles.details}>
             <Text variant="caption" tone="muted">
               {formatDate(createdAt)}
@@ -56,7 +61,7 @@ export const BookmarkRow = memo(function BookmarkRow({ bookmark, onEdit }: Props
                 key={tag}
                 variant="caption"
                 tone="accent"
-                language={languageByScript(tag)}
+                language={languageOf(tag)}
                 style={[styles.tag, { backgroundColor: colors.accentSoft }]}
               >
                 {tag}

@@ -59,3 +59,52 @@ test('a Name opens in detail, and leads to its ayah in translation and in the re
   await expect(page.getByTestId('mushaf-page-548')).toBeVisible();
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
+
+test('a tap too many on a finished item does not count for the next', async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await page.goto('/collections/morning');
+  const counter = (slug) => button(page.getByTestId(`item-morning:${slug}`), /^(Count|Done)/);
+  await button(page, 'Begin').click();
+  await expect(button(page, 'Begin')).not.toBeInViewport();
+  // Each card in turn has its Arabic here.
+  await page.mouse.click(195, 300);
+  await page.waitForTimeout(200);
+  await page.mouse.click(195, 300);
+  await expect(page.getByRole('heading', { name: 'Surah Al-Ikhlas' })).toBeInViewport();
+  await expect(counter('ayat-al-kursi')).toHaveAccessibleName('Done');
+  await expect(counter('al-ikhlas')).toHaveAccessibleName('Count. Left to say: 3');
+});
+
+test('at 320 dp with the text doubled, no word of the devotions is broken across lines', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await (await page.context().newCDPSession(page)).send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+  const brokenWords = () =>
+    page.locator('[lang=en]:not(html)').evaluateAll((texts) =>
+      texts.flatMap(({ firstChild: node }) =>
+        [...(node?.nodeValue ?? '').matchAll(/\p{L}+/gu)]
+          .filter(({ 0: word, index }) => {
+            const range = new Range();
+            range.setStart(node, index);
+            range.setEnd(node, index + word.length);
+            return range.getClientRects().length > 1;
+          })
+          .map(([word]) => word),
+      ),
+    );
+  await page.goto('/collections');
+  await expect(page.getByText('26', { exact: true })).toBeVisible();
+  expect(await brokenWords()).toEqual([]);
+  for (const collection of ['after-prayer', 'dua', 'names']) {
+    await page.goto(`/collections/${collection}`);
+    await expect(
+      page
+        .getByRole('heading', { level: 2 })
+        .or(button(page, /Ar-Raḥmān/))
+        .first(),
+    ).toBeVisible();
+    expect(await brokenWords()).toEqual([]);
+  }
+  await button(page, /Ar-Raḥmān/).click();
+  await expect(button(page, 'Next Name')).toBeVisible();
+  expect(await brokenWords()).toEqual([]);
+});

@@ -1,3 +1,4 @@
+import { useAtomValue } from 'jotai';
 import { maxValue, minValue, number, pipe } from 'valibot';
 import { storedValue, type StoredValue } from './db/stored-value';
 
@@ -13,3 +14,12 @@ function sizeAtom(key: string, { min, max, initial }: SizeRange): StoredValue<nu
 
 export const arabicSizeAtom = sizeAtom('arabic-size', ARABIC_SIZES);
 export const translationSizeAtom = sizeAtom('translation-size', TRANSLATION_SIZES);
+
+/**
+ * The props that size a translation's `Text`. The system's text size may double the usual size, but adds less to a
+ * larger one: twice the largest would break words on a phone.
+ */
+export function useTranslationType(): Readonly<{ size: number; maxFontSizeMultiplier: number }> {
+  const size = useAtomValue(translationSizeAtom);
+  return { size, maxFontSizeMultiplier: (26 + size / 2) / size };
+}

@@ -2,7 +2,7 @@ import { integer, minValue, number, object, pipe, record, string, type InferOutp
 import type { CollectionId, CollectionItem } from './item';
 
 /** The collections that are said through in one sitting, with a count. */
-export const SITTING_IDS = ['morning', 'evening', 'after-prayer'] as const;
+const SITTING_IDS = ['morning', 'evening', 'after-prayer'] as const;
 export type SittingId = (typeof SITTING_IDS)[number];
 
 export const isSittingId = (id: CollectionId): id is SittingId => SITTING_IDS.some((sitting) => sitting === id);

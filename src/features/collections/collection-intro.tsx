@@ -23,11 +23,11 @@ export function CollectionIntro({ collection, count, detail, children }: Props):
           </Text>
         </Star>
         <View style={styles.text}>
-          <Text variant="label" tone="onFeature">
+          <Text variant="label" tone="onFeature" maxFontSizeMultiplier={1.5}>
             {t(COLLECTION_LABELS[collection].about)}
           </Text>
           {!!detail && (
-            <Text variant="caption" tone="onFeatureGold">
+            <Text variant="caption" tone="onFeatureGold" maxFontSizeMultiplier={1.5}>
               {detail}
             </Text>
           )}

@@ -13,12 +13,12 @@ import type { CollectionId, Occasion } from '@/domain/collections/item';
 type Labels = Readonly<{ title: MessageDescriptor; about: MessageDescriptor; icon: LucideIcon }>;
 
 export const COLLECTION_LABELS: Readonly<Record<CollectionId, Labels>> = {
-  morning: { title: msg`Morning Azkar`, about: msg`Remembrance for after Fajr`, icon: Sunrise },
-  evening: { title: msg`Evening Azkar`, about: msg`Remembrance for after Asr`, icon: Sunset },
-  'after-prayer': { title: msg`After Prayer`, about: msg`Remembrance for each of the five prayers`, icon: Repeat },
-  dua: { title: msg`Daily Duas`, about: msg`Supplications for the day’s occasions`, icon: MoonStar },
-  rabbana: { title: msg`Rabbana`, about: msg`Supplications from the Quran`, icon: BookHeart },
-  kalma: { title: msg`Kalmas`, about: msg`The declarations of faith`, icon: ScrollText },
+  morning: { title: msg`Morning Azkar`, about: msg`Said after Fajr`, icon: Sunrise },
+  evening: { title: msg`Evening Azkar`, about: msg`Said after Asr`, icon: Sunset },
+  'after-prayer': { title: msg`After Prayer`, about: msg`Said after each of the five prayers`, icon: Repeat },
+  dua: { title: msg`Daily Duas`, about: msg`For each part of the day`, icon: MoonStar },
+  rabbana: { title: msg`Rabbana`, about: msg`Duas from the Quran`, icon: BookHeart },
+  kalma: { title: msg`Kalmas`, about: msg`The words of faith`, icon: ScrollText },
   names: { title: msg`99 Names`, about: msg`The most beautiful Names of Allah`, icon: Sparkles },
 };
 

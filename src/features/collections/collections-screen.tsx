@@ -22,7 +22,12 @@ export function CollectionsScreen(): ReactNode {
   const [query, setQuery] = useState('');
   const isSearching = !!items && query.trim() !== '';
 
-  const count = (value = 0): ReactNode => value > 0 && <Text tone="muted">{formatDigits(value)}</Text>;
+  const count = (value = 0): ReactNode =>
+    value > 0 && (
+      <Text tone="muted" maxFontSizeMultiplier={1.2}>
+        {formatDigits(value)}
+      </Text>
+    );
   const row = (id: CollectionId): ReactNode => (
     <LinkRow
       key={id}

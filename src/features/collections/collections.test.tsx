@@ -77,6 +77,13 @@ test('a dua that was found by search can be copied, and kept as a favourite', as
   expect(screen.getByText('Leaving the mosque')).toBeTruthy();
 });
 
+test('a collection’s name finds its items', async () => {
+  await reinstallApp('/collections');
+  fireEvent.changeText(screen.getByLabelText('Search duas, azkar and Names'), 'kalma');
+  await settle();
+  expect(screen.getAllByTestId(/^item-kalma:/)).toHaveLength(6);
+});
+
 test('an unknown collection gives a message and a way on', async () => {
   await reinstallApp('/collections/constructor');
   expect(screen.getByRole('button', { name: 'Go to Home' })).toBeTruthy();

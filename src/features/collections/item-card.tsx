@@ -16,6 +16,7 @@ import { ItemArabic } from './item-arabic';
 import { ItemRendering } from './item-rendering';
 import { ITEM_NOTES } from './item-titles';
 import { itemSources, itemTitle } from './item-wording';
+import { useLargeText } from './use-large-text';
 
 type Props = Readonly<{
   item: CollectionItem;
@@ -38,15 +39,20 @@ export function ItemCard(props: Props): ReactNode {
   const repeat = t`${plural(item.repeat, { one: 'Say once', other: `Say ${times} times` })}`;
   const note = ITEM_NOTES[item.slug];
   const arabic = <ItemArabic item={item} inWholeAyahs={inWholeAyahs} />;
+  const isLarge = useLargeText();
+  const title = (
+    <Text role="heading" aria-level={2} variant="label">
+      {itemTitle(item)}
+    </Text>
+  );
   return (
     <Card testID={`item-${item.id}`} style={[styles.card, isCurrent && { borderColor: colors.accent }]}>
+      {isLarge && title}
       <View style={styles.header}>
         <NumberStar number={item.order} />
         <View style={styles.fill}>
-          <Text role="heading" aria-level={2} variant="label">
-            {itemTitle(item)}
-          </Text>
-          <Text variant="caption" tone="muted">
+          {!isLarge && title}
+          <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.5}>
             {[namesCollection && t(COLLECTION_LABELS[item.collection].title), repeat, note && t(note)]
               .filter(Boolean)
               .join(' · ')}

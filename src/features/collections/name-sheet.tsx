@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { arabicText, type CollectionItem } from '@/domain/collections/item';
 import { useLocale } from '@/services/locale';
-import { arabicSizeAtom, translationSizeAtom } from '@/services/text-size';
+import { arabicSizeAtom, useTranslationType } from '@/services/text-size';
 import { IconButton } from '@/ui/icon-button';
 import { Sheet } from '@/ui/sheet';
 import { Star } from '@/ui/star';
@@ -26,7 +26,7 @@ type Props = Readonly<{
 export function NameSheet({ names, name, onShow }: Props): ReactNode {
   const { t } = useLingui();
   const { formatDigits } = useLocale();
-  const [arabicSize, size] = [useAtomValue(arabicSizeAtom), useAtomValue(translationSizeAtom)];
+  const [arabicSize, type] = [useAtomValue(arabicSizeAtom), useTranslationType()];
   const [number, total] = [formatDigits(name.order), formatDigits(names.length)];
   const step = (by: number) => (): void => onShow(names.at((name.order - 1 + by) % names.length));
   return (
@@ -41,19 +41,19 @@ export function NameSheet({ names, name, onShow }: Props): ReactNode {
           {arabicText(name)}
         </Text>
       </View>
-      <View style={styles.row}>
-        <IconButton mirrored icon={ChevronLeft} label={t`Previous Name`} onPress={step(-1)} />
-        <View aria-live="polite" style={styles.fill}>
-          <Text variant="title" language="en" align="center">
+      <View aria-live="polite">
+        <View style={styles.row}>
+          <IconButton mirrored icon={ChevronLeft} label={t`Previous Name`} onPress={step(-1)} />
+          <Text variant="title" language="en" align="center" maxFontSizeMultiplier={1.1} style={styles.fill}>
             {name.translit}
           </Text>
-          <Text language="en" tone="accent" align="center" size={size}>
-            {name.translation}
-          </Text>
+          <IconButton mirrored icon={ChevronRight} label={t`Next Name`} onPress={step(1)} />
         </View>
-        <IconButton mirrored icon={ChevronRight} label={t`Next Name`} onPress={step(1)} />
+        <Text language="en" tone="accent" align="center" {...type}>
+          {name.translation}
+        </Text>
       </View>
-      <Text language="en" align="center" size={size} style={{ minHeight: size * 3 }}>
+      <Text language="en" align="center" {...type} style={{ minHeight: type.size * 3 }}>
         {name.meaning}
       </Text>
       <Text variant="caption" tone="goldInk" align="center">

@@ -4,7 +4,7 @@ import { useMemo, type ReactNode } from 'react';
 import { itemFinder } from '@/domain/collections/find-items';
 import type { CollectionItem } from '@/domain/collections/item';
 import { StateMessage } from '@/ui/state-message';
-import { OCCASION_LABELS } from './collection-labels';
+import { COLLECTION_LABELS, OCCASION_LABELS } from './collection-labels';
 import { ItemList } from './item-list';
 import { itemTitle } from './item-wording';
 
@@ -14,7 +14,14 @@ export function SearchResults({
 }: Readonly<{ items: readonly CollectionItem[]; query: string }>): ReactNode {
   const { t } = useLingui();
   const find = useMemo(
-    () => itemFinder(items, (item) => `${itemTitle(item)} ${item.occasion ? t(OCCASION_LABELS[item.occasion]) : ''}`),
+    () =>
+      itemFinder(items, (item) =>
+        [
+          itemTitle(item),
+          t(COLLECTION_LABELS[item.collection].title),
+          item.occasion && t(OCCASION_LABELS[item.occasion]),
+        ].join(' '),
+      ),
     [items, t],
   );
   const found = find(query);

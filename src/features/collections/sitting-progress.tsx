@@ -15,7 +15,7 @@ export function SittingProgress(props: Readonly<{ done: number; total: number }>
       <View style={styles.bar}>
         <ProgressBar label={t`Progress`} progress={props.done / props.total} />
       </View>
-      <Text variant="caption" tone="muted">{t`${done} of ${total} done`}</Text>
+      <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.4}>{t`${done} of ${total} done`}</Text>
     </View>
   );
 }

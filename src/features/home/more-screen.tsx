@@ -7,14 +7,13 @@ import type { ReactNode } from 'react';
 import { LinkRow } from '@/parts/link-row';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
+import { DestinationRow } from './destination-row';
 import { TILES } from './destinations';
 
 export function MoreScreen(): ReactNode {
   const { t } = useLingui();
   const rows = (...hrefs: string[]): ReactNode =>
-    TILES.filter(({ href }) => hrefs.includes(href)).map(({ label, icon, href }) => (
-      <LinkRow key={href} title={t(label)} icon={icon} href={href} />
-    ));
+    TILES.filter(({ href }) => hrefs.includes(href)).map((tile) => <DestinationRow key={tile.href} {...tile} />);
   return (
     <Screen isRoot title={t`More`}>
       <Section title={t`Quran`}>{rows('/bookmarks', '/reciters', '/memorise', '/khatm')}</Section>

@@ -4,10 +4,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFontScale } from '@/ui/font-scale';
 import { Icon } from '@/ui/icon';
+import { Section } from '@/ui/section';
 import { Star } from '@/ui/star';
 import { Text } from '@/ui/text';
 import { COLUMN_WIDTH, space } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
+import { DestinationRow } from './destination-row';
 import { TILES } from './destinations';
 
 export function Tiles(): ReactNode {
@@ -16,6 +18,15 @@ export function Tiles(): ReactNode {
   const fontScale = useFontScale();
   const room = Math.min(width, COLUMN_WIDTH) / fontScale;
   const columns = room >= 600 ? 5 : room >= 280 ? 3 : room >= 200 ? 2 : 1;
+  if (columns === 1) {
+    return (
+      <Section>
+        {TILES.map((tile) => (
+          <DestinationRow key={tile.href} {...tile} />
+        ))}
+      </Section>
+    );
+  }
   return (
     <View style={styles.grid}>
       {TILES.map(({ label, icon, href }) => (

@@ -18,11 +18,11 @@ export function SettingsScreen(): ReactNode {
   const { t } = useLingui();
   return (
     <Screen title={t`Settings`}>
-      <Section title={t`Theme`} padded>
-        <ThemeChoice />
-      </Section>
       <Section>
         <LanguageRow />
+      </Section>
+      <Section title={t`Theme`} padded>
+        <ThemeChoice />
       </Section>
       <Section title={t`Reading`}>
         <LinkRow title={t`Translation`} icon={BookText} href="/settings/translation" />

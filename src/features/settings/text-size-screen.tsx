@@ -52,11 +52,15 @@ export function TextSizeScreen(): ReactNode {
   const [arabicSize, translation] = [useAtomValue(arabicSizeAtom), useAtomValue(activeTranslationAtom)];
   return (
     <Screen title={t`Text size`}>
-      <Section footer={t`For large print, the translation view and the devotions. To enlarge a mushaf page, zoom it.`}>
+      <Section>
         <SizeControl label={t`Arabic`} atom={arabicSizeAtom} range={ARABIC_SIZES} />
         <SizeControl label={t`Translation`} atom={translationSizeAtom} range={TRANSLATION_SIZES} />
       </Section>
-      <Section title={t`Preview`} padded>
+      <Section
+        title={t`Preview`}
+        padded
+        footer={t`For large print, the translation view and the devotions. To enlarge a mushaf page, zoom it.`}
+      >
         <QuranText ayah={SAMPLE} size={arabicSize} />
         <TranslationText translation={translation ?? 'en'} ayah={SAMPLE} />
       </Section>

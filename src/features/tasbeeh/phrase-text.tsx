@@ -5,20 +5,21 @@ import type { Wording } from './use-phrases';
 /** Longer phrases are set smaller and without their meaning, to leave room for the count. */
 const SHORT_PHRASE = 40;
 
-export function PhraseText({ name, arabic, translation }: Wording): ReactNode {
+export function PhraseText({ name, arabic, translation, scale }: Wording & Readonly<{ scale: number }>): ReactNode {
   const isShort = name.length <= SHORT_PHRASE;
   const centred = { align: 'center', maxFontSizeMultiplier: 1 } as const;
   return (
     <>
       {!!arabic && (
-        <Text {...centred} script="arabic" tone="onFeature" size={isShort ? 34 : 21}>
+        <Text {...centred} script="arabic" tone="onFeature" size={(isShort ? 34 : 21) * scale}>
           {arabic}
         </Text>
       )}
       {name !== arabic && (
         <Text
           {...centred}
-          variant={!isShort ? 'caption' : arabic ? 'label' : 'title'}
+          variant={isShort ? 'label' : 'caption'}
+          size={(!isShort ? 13 : arabic ? 15 : 24) * scale}
           language="en"
           tone="onFeatureGold"
         >
@@ -26,7 +27,7 @@ export function PhraseText({ name, arabic, translation }: Wording): ReactNode {
         </Text>
       )}
       {isShort && !!translation && (
-        <Text {...centred} variant="caption" language="en" tone="onFeature">
+        <Text {...centred} variant="caption" size={13 * scale} language="en" tone="onFeature">
           {translation}
         </Text>
       )}

@@ -18,6 +18,9 @@ const { style: inputStyle, ...input } = tapInput.props(countTap);
 /** In a lower window, such as a phone on its side, the phrase goes beside the count. */
 const LEAST_UPRIGHT_HEIGHT = 520;
 
+/** In a window whose shorter side has this length, such as a tablet's, the words grow with the ring. */
+const LEAST_ROOMY_SIDE = 600;
+
 /** The one part of the screen that is drawn again at a tap. */
 export function TapArea(): ReactNode {
   const { t } = useLingui();
@@ -37,6 +40,7 @@ export function TapArea(): ReactNode {
     return stage.count < stage.target ? t`Target ${target}` : t`Target ${target} reached`;
   }
   const onItsSide = height < LEAST_UPRIGHT_HEIGHT && width > height;
+  const scale = Math.min(width, height) >= LEAST_ROOMY_SIDE ? 1.6 : 1;
   return (
     <View
       {...input}
@@ -48,7 +52,7 @@ export function TapArea(): ReactNode {
       style={[styles.area, onItsSide && styles.row, inputStyle, { backgroundColor: colors.feature }]}
     >
       <View style={[styles.phrase, onItsSide && styles.half]}>
-        <PhraseText {...wording} />
+        <PhraseText {...wording} scale={scale} />
       </View>
       <View style={[styles.counting, onItsSide && styles.half]}>
         <View style={styles.dial}>
@@ -56,7 +60,7 @@ export function TapArea(): ReactNode {
           <Text
             testID="tasbeeh-count"
             variant="display"
-            size={(counter.count < 10_000 ? 64 : 40) * (onItsSide ? 0.6 : 1)}
+            size={(counter.count < 10_000 ? 64 : 40) * (onItsSide ? 0.6 : scale)}
             tone="onFeature"
             allowFontScaling={false}
             style={styles.count}
@@ -64,7 +68,7 @@ export function TapArea(): ReactNode {
             {count}
           </Text>
         </View>
-        <Text variant="label" tone="onFeatureGold" align="center" maxFontSizeMultiplier={1.3}>
+        <Text variant="label" size={15 * scale} tone="onFeatureGold" align="center" maxFontSizeMultiplier={1.3}>
           {counter.count === 0 ? `${status()} · ${t`Tap to count`}` : status()}
         </Text>
       </View>

@@ -11,7 +11,7 @@ const ARABIC_SCRIPT = /[\u0621-\u064a]/;
 /** Gives the words of a counter's phrase. */
 export function usePhrases(): (counter: Pick<Counter, 'phrase' | 'ownPhrase'>) => Wording {
   const { t } = useLingui();
-  const { direction } = useLocale();
+  const { direction, language } = useLocale();
   const items = useItems();
   return ({ phrase, ownPhrase }) => {
     if (phrase === 'own' && ARABIC_SCRIPT.test(ownPhrase)) return { name: ownPhrase, arabic: ownPhrase };
@@ -21,7 +21,11 @@ export function usePhrases(): (counter: Pick<Counter, 'phrase' | 'ownPhrase'>) =
     if (!item) return { name: '' };
     const arabic = arabicText(item);
     const [translit, translation] = [item.translit, item.translation].map((sentence) => sentence.replace(/\.$/, ''));
-    // Readers of Arabic and Urdu need no transliteration.
-    return { name: direction === 'rtl' ? arabic : translit!, translation, arabic };
+    // Readers of Arabic and Urdu need no transliteration, and readers of Arabic no meaning.
+    return {
+      name: direction === 'rtl' ? arabic : translit!,
+      translation: language === 'ar' ? undefined : translation,
+      arabic,
+    };
   };
 }

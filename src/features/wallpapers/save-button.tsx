@@ -12,10 +12,20 @@ import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 import { fullImage } from './wallpapers';
 
+type State = SaveOutcome | 'saving' | 'failed';
+
+type Props = Readonly<{
+  id: WallpaperId;
+  /** The controls on either side of the button. */ before: ReactNode;
+  after: ReactNode;
+}>;
+
 /** Says what came of saving in place, since the app's notices lie beneath the preview. */
-export function SaveButton({ id }: Readonly<{ id: WallpaperId }>): ReactNode {
+export function SaveButton({ id, before, after }: Props): ReactNode {
   const { t } = useLingui();
-  const [state, setState] = useState<SaveOutcome | 'saving' | 'failed'>();
+  const [states, setStates] = useState<Partial<Record<WallpaperId, State>>>({});
+  const state = states[id];
+  const setState = (next: State): void => setStates((others) => ({ ...others, [id]: next }));
 
   async function save(): Promise<void> {
     setState('saving');
@@ -38,15 +48,25 @@ export function SaveButton({ id }: Readonly<{ id: WallpaperId }>): ReactNode {
           {state === 'denied' && <Button kind="secondary" label={t`Open settings`} onPress={appSettings.open} />}
         </Card>
       )}
-      <Button
-        kind="secondary"
-        icon={state === 'saved' || state === 'downloaded' ? Check : Download}
-        label={t`Save to gallery`}
-        disabled={state === 'saving'}
-        onPress={() => void save()}
-      />
+      <View style={styles.row}>
+        {before}
+        <Button
+          maxFontSizeMultiplier={1.3}
+          style={styles.button}
+          kind="secondary"
+          icon={state === 'saved' || state === 'downloaded' ? Check : Download}
+          label={t`Save to gallery`}
+          disabled={state === 'saving'}
+          onPress={() => void save()}
+        />
+        {after}
+      </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ column: { flex: 1, gap: space.sm } });
+const styles = StyleSheet.create({
+  column: { gap: space.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  button: { flex: 1, paddingHorizontal: space.sm },
+});

@@ -3,7 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { Image, Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Image, Modal, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { WALLPAPER_IDS, type WallpaperId } from '@/domain/wallpapers';
 import { Directed } from '@/ui/directed';
@@ -48,11 +48,13 @@ export function WallpaperPreview({ id, onShow }: Props): ReactNode {
         style={[styles.controls, { marginTop: insets.top, marginBottom: insets.bottom }]}
       >
         <IconButton icon={X} label={t`Close`} style={[styles.close, disc]} onPress={() => onShow()} />
-        <View style={styles.foot}>
-          <IconButton mirrored icon={ChevronLeft} label={t`Previous wallpaper`} style={disc} onPress={step(-1)} />
-          <SaveButton key={id} id={id} />
-          <IconButton mirrored icon={ChevronRight} label={t`Next wallpaper`} style={disc} onPress={step(1)} />
-        </View>
+        <SaveButton
+          id={id}
+          before={
+            <IconButton mirrored icon={ChevronLeft} label={t`Previous wallpaper`} style={disc} onPress={step(-1)} />
+          }
+          after={<IconButton mirrored icon={ChevronRight} label={t`Next wallpaper`} style={disc} onPress={step(1)} />}
+        />
       </Directed>
     </Modal>
   );
@@ -69,5 +71,4 @@ const styles = StyleSheet.create({
     padding: space.lg,
   },
   close: { alignSelf: 'flex-end' },
-  foot: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
 });

@@ -26,7 +26,7 @@ export function WallpapersScreen(): ReactNode {
         {WALLPAPER_IDS.map((id) => (
           <Touchable key={id} style={[styles.tile, { width }]} onPress={() => show(id)}>
             <Image aria-hidden source={smallImage(id)()} style={[styles.image, size, { borderColor: colors.border }]} />
-            <Text variant="caption" align="center">
+            <Text variant="caption" align="center" maxFontSizeMultiplier={1.5}>
               {t(WALLPAPER_TITLES[id])}
             </Text>
           </Touchable>

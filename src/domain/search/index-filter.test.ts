@@ -11,6 +11,7 @@ describe.each([
   { kind: 'Turkish', names: { Kevser: 108, Vâkıa: 56, Fetih: 48, 'İhlâs suresi': 112, Şûrâ: 42, Kureyş: 106 } },
   { kind: 'Arabic', names: { يس: 36, ياسين: 36, 'سورة البقره': 2, 'ال عمران': 3, النبأ: 78, براءة: 9 } },
   { kind: 'Urdu', names: { 'سورہ بقرہ': 2, یٰسین: 36, کہف: 18, 'بنی اسرائیل': 17, مومن: 40 } },
+  { kind: 'opening words as', names: { 'qul hu': 112, 'قل هو': 112, 'تبارک الذی': 67, 'alam tara': 105 } },
   { kind: 'numbered', names: { '٣٦': 36, '۳۶': 36, ' surah 36 ': 36 } },
   { kind: 'mistyped', names: { baqra: 2, baqaarh: 2 } },
 ])('$kind names', ({ names }) => {
@@ -22,6 +23,8 @@ test('every surah comes first for its own names', () => {
     expect([nameTranslit, offered(nameArabic)[0], offered(nameTranslit)[0]]).toEqual([nameTranslit, number, number]);
   }
 });
+
+test('"qul" offers the four that begin with it', () => expect(offered('qul')).toEqual([109, 112, 113, 114]));
 
 test('a whole name offers no other surah', () => expect(offered('Yaseen')).toEqual([36]));
 

@@ -2,18 +2,20 @@ import juzOpenings from '@content/search/juz-openings.json';
 import { JUZ_NAMES } from '../quran/juz-names';
 import { SURAHS, type Surah } from '../quran/surah';
 import { bestNamed, nameFinder, nameWords, type NameFinder } from './name-matching';
-import { OTHER_SURAH_NAMES } from './other-names';
+import { OTHER_SURAH_NAMES, SURAH_OPENINGS } from './other-names';
 import { typedPlace } from './typed-place';
 
 const EVERY_JUZ = JUZ_NAMES.map((_, index) => index + 1);
 
-export const surahsNamed = nameFinder(SURAHS, ({ number, nameArabic, nameTranslit }) => [
+const namesOf = ({ number, nameArabic, nameTranslit }: Surah): string[] => [
   nameArabic,
   nameTranslit,
   // Urdu, Persian and Turkish speak a final ة: Qiyamat, Kıyamet.
   ...(nameTranslit.endsWith('ah') ? [nameTranslit.replace(/h$/, 't')] : []),
   ...(OTHER_SURAH_NAMES[number] ?? []),
-]);
+];
+
+export const surahsNamed = nameFinder(SURAHS, namesOf);
 
 export const juzNamed = nameFinder(EVERY_JUZ, (juz) => [JUZ_NAMES[juz - 1]!.translit, juzOpenings[juz - 1]!]);
 
@@ -27,6 +29,13 @@ function filter<Item>(items: readonly Item[], find: NameFinder<Item>, query: str
   return labels.includes('surah') || labels.includes('juz') ? [...new Set([...named, ...items])] : named;
 }
 
-export const filterSurahs = (query: string): readonly Surah[] => filter(SURAHS, surahsNamed, query);
+/** Made at the first key, so that the index opens no later. */
+let withOpenings: NameFinder<Surah> | undefined;
+const surahsKnownAs: NameFinder<Surah> = (words, likenesses) => {
+  withOpenings ??= nameFinder(SURAHS, (surah) => [...namesOf(surah), ...(SURAH_OPENINGS[surah.number] ?? [])]);
+  return withOpenings(words, likenesses);
+};
+
+export const filterSurahs = (query: string): readonly Surah[] => filter(SURAHS, surahsKnownAs, query);
 
 export const filterJuz = (query: string): readonly number[] => filter(EVERY_JUZ, juzNamed, query);

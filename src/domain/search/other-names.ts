@@ -18,7 +18,7 @@ export const OTHER_SURAH_NAMES: Readonly<Record<number, readonly string[]>> = {
   50: ['قاف'],
   54: ['Iqtarabat', 'اقتربت'],
   60: ['Al-Imtihan', 'الامتحان'],
-  67: ['Tabarak', 'Tabarakalladhi', 'تبارك', 'تبارك الذي'],
+  67: ['Tabarak', 'تبارك'],
   68: ['Nun', 'نون', 'ن'],
   70: ["Sa'ala Sa'il", 'سأل سائل'],
   76: ['Ad-Dahr', 'Hal Ata', 'الدهر', 'هل أتى'],
@@ -28,14 +28,20 @@ export const OTHER_SURAH_NAMES: Readonly<Record<number, readonly string[]>> = {
   96: ['Iqra', 'اقرأ'],
   98: ['Lam Yakun', 'لم يكن'],
   99: ['Az-Zilzal', 'الزلزال'],
-  105: ['Alam Tara Kayfa', 'ألم تر كيف'],
   106: ['Al-Ilaf', 'لإيلاف'],
   107: ["Ara'ayta", 'أرأيت'],
+  111: ['Al-Lahab', 'Tabbat', 'اللهب', 'تبت'],
+  112: ['At-Tawhid', 'As-Samad', 'التوحيد', 'الصمد'],
+};
+
+/** How much-recited surahs begin. They are for the index, since search finds these words as the ayahs that they are. */
+export const SURAH_OPENINGS: Readonly<Record<number, readonly string[]>> = {
+  67: ['Tabarakalladhi', 'تبارك الذي'],
+  105: ['Alam Tara Kayfa', 'ألم تر كيف'],
   108: ["Inna A'tayna", 'إنا أعطيناك'],
   109: ['Qul Ya Ayyuhal Kafirun', 'قل يا أيها الكافرون'],
   110: ["Idha Ja'a", 'إذا جاء نصر الله'],
-  111: ['Al-Lahab', 'Tabbat', 'اللهب', 'تبت'],
-  112: ['At-Tawhid', 'As-Samad', 'Qul Huwallahu Ahad', 'التوحيد', 'الصمد', 'قل هو الله أحد'],
+  112: ['Qul Huwallahu Ahad', 'قل هو الله أحد'],
   113: ["Qul A'udhu bi Rabbil Falaq", 'قل أعوذ برب الفلق'],
   114: ["Qul A'udhu bi Rabbin Nas", 'قل أعوذ برب الناس'],
 };

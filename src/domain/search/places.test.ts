@@ -27,9 +27,6 @@ test.each([
   ['یٰسین', ['surah 36']],
   ['طٰہٰ', ['surah 20']],
   ['یٰسین شریف', ['surah 36']],
-  ['تبارک الذی', ['surah 67']],
-  ['qul hu', ['surah 112']],
-  ['قل اعوذ', ['surah 113', 'surah 114']],
   ['7', ['page 7', 'surah 7', 'juz 7']],
   ['300', ['page 300']],
   ['baqarah 300', ['no-such-ayah 2']],
@@ -38,6 +35,6 @@ test.each([
   ['juz 31', ['no-such-juz']],
 ])('%s is %j', (query, places) => expect(described(query)).toEqual(places));
 
-test.each(['mercy', 'man', 'sun', 'الله', 'surah', '', '(.*)'])('"%s" is no place', (query) => {
+test.each(['mercy', 'man', 'sun', 'الله', 'surah', 'qul huwallahu ahad', '', '(.*)'])('"%s" is no place', (query) => {
   expect(described(query)).toEqual([]);
 });

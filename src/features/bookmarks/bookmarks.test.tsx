@@ -1,0 +1,34 @@
+import { reinstallApp, settle } from '@test/render-app';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+async function press(name) {
+  fireEvent.press(screen.getAllByRole('button', { name })[0]);
+  await settle();
+}
+const rows = () => screen.queryAllByTestId(/^bookmark-\d/);
+
+afterEach(() => jest.restoreAllMocks());
+
+test('Undo brings back both bookmarks of a double tap, but only the last of two separate ones', async () => {
+  await reinstallApp('/bookmarks');
+  const { toggleBookmark } = require('@/services/bookmarks');
+  for (const ayah of [1, 2, 3]) await act(() => toggleBookmark({ kind: 'ayah', ayah }));
+  await settle();
+  const start = Date.now();
+  const clock = jest.spyOn(Date, 'now');
+  async function deleteAt(ms) {
+    clock.mockReturnValue(start + ms);
+    await press(/^Delete/);
+  }
+
+  await deleteAt(0);
+  await deleteAt(200);
+  expect(rows()).toHaveLength(1);
+  await press('Undo');
+  expect(rows()).toHaveLength(3);
+
+  await deleteAt(2000);
+  await deleteAt(4000);
+  await press('Undo');
+  expect(rows()).toHaveLength(2);
+});

@@ -27,6 +27,9 @@ const bySound = (folded: string): string =>
     .replace(/o+/g, 'u')
     .replace(/([a-z])\1+/g, '$1');
 
+/** People ask for a "dua for eating", where its title is "Before eating". */
+const FILLERS = ['dua', 'for', 'doa', 'untuk', 'دعاء', 'کی', 'کا', 'لیے'].map(fold);
+
 /** Shorter sounds turn up by chance across the ends of words. */
 const LEAST_SOUND_LENGTH = 4;
 
@@ -44,8 +47,10 @@ export function itemFinder(
   return (query) => {
     const number = parseWholeNumber(query);
     if (number !== undefined) return items.filter(({ order }) => order === number);
-    const terms = fold(query).split(' ');
-    const sound = bySound(terms.join(''));
+    const typed = fold(query).split(' ');
+    const telling = typed.filter((word) => !FILLERS.includes(word));
+    const terms = telling.length > 0 ? telling : typed;
+    const sound = bySound(typed.join(''));
     return entries
       .filter(
         (entry) =>

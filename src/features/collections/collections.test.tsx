@@ -77,11 +77,15 @@ test('a dua that was found by search can be copied, and kept as a favourite', as
   expect(screen.getByText('Leaving the mosque')).toBeTruthy();
 });
 
-test('a collection’s name finds its items', async () => {
+test('search takes a collection’s name, and a request in everyday words', async () => {
   await reinstallApp('/collections');
-  fireEvent.changeText(screen.getByLabelText('Search duas, azkar and Names'), 'kalma');
+  const search = (query) => fireEvent.changeText(screen.getByLabelText('Search duas, azkar and Names'), query);
+  search('kalma');
   await settle();
   expect(screen.getAllByTestId(/^item-kalma:/)).toHaveLength(6);
+  search('dua for eating');
+  await settle();
+  expect(screen.getByText('Before eating')).toBeTruthy();
 });
 
 test('an unknown collection gives a message and a way on', async () => {

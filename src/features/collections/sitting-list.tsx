@@ -51,7 +51,13 @@ export function SittingList({ sitting, items }: Props): ReactNode {
                 style={styles.button}
                 onPress={moveOn}
               />
-              {isBegun && <Button kind="plain" label={t`Start again`} style={styles.button} onPress={startAgain} />}
+              <Button
+                kind="plain"
+                label={t`Start again`}
+                disabled={!isBegun}
+                style={styles.button}
+                onPress={startAgain}
+              />
             </View>
             {sitting !== 'after-prayer' && (
               <DailyReminderControl

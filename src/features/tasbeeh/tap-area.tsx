@@ -18,8 +18,8 @@ const { style: inputStyle, ...input } = tapInput.props(countTap);
 /** In a lower window, such as a phone on its side, the phrase goes beside the count. */
 const LEAST_UPRIGHT_HEIGHT = 520;
 
-/** In a window whose shorter side has this length, such as a tablet's, the words grow with the ring. */
-const LEAST_ROOMY_SIDE = 600;
+/** In a window as large as a tablet's, the words grow with the ring. */
+const ROOMY = { width: 600, height: 760 };
 
 /** The one part of the screen that is drawn again at a tap. */
 export function TapArea(): ReactNode {
@@ -40,7 +40,7 @@ export function TapArea(): ReactNode {
     return stage.count < stage.target ? t`Target ${target}` : t`Target ${target} reached`;
   }
   const onItsSide = height < LEAST_UPRIGHT_HEIGHT && width > height;
-  const scale = Math.min(width, height) >= LEAST_ROOMY_SIDE ? 1.6 : 1;
+  const scale = width >= ROOMY.width && height >= ROOMY.height ? 1.6 : 1;
   return (
     <View
       {...input}

@@ -21,5 +21,5 @@ export const translationSizeAtom = sizeAtom('translation-size', TRANSLATION_SIZE
  */
 export function useTranslationType(): Readonly<{ size: number; maxFontSizeMultiplier: number }> {
   const size = useAtomValue(translationSizeAtom);
-  return { size, maxFontSizeMultiplier: (26 + size / 2) / size };
+  return { size, maxFontSizeMultiplier: (29 + 0.3 * size) / size };
 }

@@ -29,7 +29,7 @@ export const textField = v.pipe(
 const LEAST_EPOCH_MS = 1e11;
 const LAST_INSTANT_MS = 8.64e15;
 
-const DATE_AND_TIME = /^(\d{4})[-/](\d\d)[-/](\d\d)(?:[T ](\d\d?):(\d\d)(?::(\d\d)(?:\.\d+)?)?(Z|[+-]\d\d:\d\d)?)?$/;
+const DATE_AND_TIME = /^(\d{4})[-/](\d\d)[-/](\d\d)(?:[T ](\d\d?):(\d\d)(?::(\d\d)(?:\.\d+)?)?(Z|[+-]\d\d:?\d\d)?)?$/;
 
 function readInstant(written: number | string): number {
   const parts = DATE_AND_TIME.exec(toWesternDigits(String(written)).trim());
@@ -37,7 +37,13 @@ function readInstant(written: number | string): number {
     const epoch = typeof written === 'number' ? written : readNumber(written);
     return Math.round(epoch < LEAST_EPOCH_MS ? epoch * 1000 : epoch);
   }
-  if (parts[7]) return Date.parse(parts[0].replace(' ', 'T').replaceAll('/', '-'));
+  if (parts[7])
+    return Date.parse(
+      parts[0]
+        .replace(' ', 'T')
+        .replaceAll('/', '-')
+        .replace(/(\d\d)(\d\d)$/, '$1:$2'),
+    );
   const [year = 0, month = 0, day, ...time] = parts.slice(1, 7).map((part) => Number(part ?? 0));
   const local = new Date(year, month - 1, day, ...time);
   return local.getMonth() === month - 1 ? local.getTime() : NaN;

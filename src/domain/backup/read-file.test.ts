@@ -164,6 +164,11 @@ test('QuranApp’s ranges, local times and long notes are kept', () => {
   });
 });
 
+test.each(['2024-07-01T05:30:00+05:00', '2024-07-01 05:30:00+0500', '2024-07-01T00:30Z'])('%s is one instant', (dt) => {
+  const { bookmarks } = read({ version: 1, bookmarks: [{ cn: 97, fvn: 1, dt }] });
+  expect(bookmarks).toEqual([['97:1', Date.UTC(2024, 6, 1, 0, 30)]]);
+});
+
 const own = { app: 'offline-quran-reader', version: 1, bookmarks: [{ kind: 'ayah', ayah: '2:255', note: '}' }] };
 
 test.each([

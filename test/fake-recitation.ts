@@ -6,12 +6,12 @@ import { surah } from '@/domain/quran/surah';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { settle } from './render-app';
 
-export const BASMALA_MS = 3000;
-export const AYAH_MS = 5000;
+const BASMALA_MS = 3000;
+const AYAH_MS = 5000;
 const STATUS_MS = 50;
 
 /** A library by path, for surahs by reciter, such as `{ ghamdi: [1, 112] }`. The recordings are text, not sound. */
-export function fakeLibrary(surahsByReciter, sizeOf = (_surahId) => 200_000) {
+function fakeLibrary(surahsByReciter, sizeOf = (_surahId) => 200_000) {
   const library = new Map();
   const reciters = Object.entries(surahsByReciter).map(([id, numbers]) => {
     const timings = [];

@@ -1,3 +1,4 @@
+import { dropTimers } from './app-timers';
 import { FAKED_ADAPTERS } from './device-fakes';
 
 const LASTING = [
@@ -14,6 +15,7 @@ const LASTING = [
 /** `restartApp` without the screens, which is quick enough to do a hundred times. */
 export function restartServices() {
   require('expo-sqlite').killProcess();
+  dropTimers();
   const loaded = LASTING.map((name) => [name, require(name)]);
   jest.resetModules();
   for (const [name, instance] of loaded) jest.doMock(name, () => instance);

@@ -8,7 +8,7 @@ const CHECKS: readonly (readonly [title: string, command: string])[] = [
   ['Lint', 'eslint . --max-warnings 0'],
   ['Types', 'tsc --noEmit'],
   ['Rules, pipeline, server and phone builds', 'vitest run --project unit'],
-  ['Screens under the iOS and Android presets', 'jest --forceExit'],
+  ['Screens under the iOS and Android presets', 'jest'],
   ['The web app in Chromium', 'playwright test'],
 ];
 

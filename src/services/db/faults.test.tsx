@@ -1,30 +1,26 @@
 import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { databases, killProcess } from 'expo-sqlite';
 import { Database } from 'node-sqlite3-wasm';
 import { dumpDatabase, exportBackup, importBackup } from '@test/import-and-export';
-import { reinstallApp, restartApp, settle } from '@test/render-app';
+import { pass, press, reinstallApp, restartApp, settle } from '@test/render-app';
 import { SAMPLE_BACKUP } from '@test/sample-backup';
+import { fakeNotifications } from '@/device/notifications';
 import { offerFile } from '@/device/pick-file';
 import { quickStore, stored } from '@/device/quick-store';
-
-// These run on real timers, and on a very busy machine the app's start-up work can come between two steps.
-jest.retryTimes(2, { logErrorsBeforeRetry: true });
 
 const FILE = 'quran-reader.db';
 const scratch = mkdtempSync(join(tmpdir(), 'faults-'));
 afterAll(() => rmSync(scratch, { recursive: true }));
 beforeAll(() => jest.spyOn(console, 'warn').mockImplementation());
 
+// The sample backup has reminders, and a notice that asks for their permission would take the place of the one tested.
+fakeNotifications.permission = 'granted';
+
 const notice = () => screen.getByTestId('notice');
-async function press(name) {
-  // A notice comes last, and the screen beneath it may offer the same action.
-  fireEvent.press((await screen.findAllByRole('button', { name }, { timeout: 10_000 })).at(-1));
-  await settle();
-}
 async function go(link) {
   act(() => router.navigate(link));
   await settle();
@@ -92,7 +88,7 @@ async function restartOn(change, link) {
   writeFileSync(path, bytes);
   databases.set(FILE, new Database(path));
   await restartApp(link);
-  await act(require('./stored-value').mirrorStoredValues);
+  await pass(1000);
   return () => expect(readFileSync(path).equals(bytes)).toBe(true);
 }
 

@@ -37,7 +37,9 @@ for (const locale of ['en-GB', 'ar-EG']) {
         for (const colorScheme of ['dark', 'light']) {
           await page.emulateMedia({ colorScheme });
           await expect(page.locator('html')).toHaveCSS('color-scheme', colorScheme);
-          const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+          // Every rule runs, but describing each node that passes would take as long again.
+          const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
+          const { violations } = await axe.analyze();
           found.push(
             ...violations.map(
               ({ id, nodes }) =>

@@ -1,4 +1,5 @@
 import { seededRandom } from '../bench/harness';
+import { row } from './support/audio';
 import { confirmImport, manyBookmarks, pickFile, saveBackup } from './support/backup';
 import { button, expect, test } from './support/test';
 
@@ -149,7 +150,6 @@ test('killed while importing', async ({ context }) => {
 test('killed while downloading', async ({ context }) => {
   const SURAHS = [1, 2, 9];
   const confirmed = new Set();
-  const row = (page, surah) => page.getByTestId(`download-${surah}`);
   const isDownloaded = (page, surah) => button(row(page, surah), /^Delete/);
   const last = await killRepeatedly(context, {
     seed: 5,

@@ -5,6 +5,7 @@ import { resolve } from 'node:path';
 import { toDrawing } from '@/domain/mushaf/drawing';
 import { PALETTES } from '@/ui/theme';
 import { layoutOf, table } from '../test/mushaf-assets';
+import { pixelsOf } from './support/reader';
 import { expect, test } from './support/test';
 
 const require = createRequire(import.meta.url);
@@ -56,20 +57,8 @@ test('the phone’s painter draws what the web’s does, and one lost fatha woul
   const paint = await phonePainter();
   for (const number of [1, 3, 176, 600, 604]) {
     await page.goto(`/page/${number}`);
-    const { width, height, pixels } = await page
-      .getByTestId(`mushaf-page-${number}`)
-      .locator('canvas')
-      .evaluate((canvas) => {
-        const copy = new OffscreenCanvas(canvas.width, canvas.height).getContext('2d');
-        copy.drawImage(canvas, 0, 0);
-        const { data } = copy.getImageData(0, 0, canvas.width, canvas.height);
-        return {
-          width: canvas.width,
-          height: canvas.height,
-          pixels: new Uint8Array(data.buffer).toBase64(),
-        };
-      });
-    const web = darkness(Buffer.from(pixels, 'base64'));
+    const { width, height, rgba } = await pixelsOf(page, number);
+    const web = darkness(rgba);
     const drawing = toDrawing(
       table,
       layoutOf(number, { width: width / SCALE, height: height / SCALE }),

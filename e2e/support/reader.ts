@@ -16,14 +16,22 @@ export async function longPress(page, locator) {
   await page.mouse.up();
 }
 
-/** How much of a page's canvas has ink on it, from 0 to 1. */
-export const inkOn = (page, number) =>
-  page
+/** The size of a page's canvas, and its pixels as RGBA. */
+export async function pixelsOf(page, number) {
+  const { base64, ...size } = await page
     .getByTestId(`mushaf-page-${number}`)
     .locator('canvas')
     .evaluate((canvas) => {
-      const copy = new OffscreenCanvas(canvas.width, canvas.height).getContext('2d');
+      const { width, height } = canvas;
+      const copy = new OffscreenCanvas(width, height).getContext('2d');
       copy.drawImage(canvas, 0, 0);
-      const { data } = copy.getImageData(0, 0, canvas.width, canvas.height);
-      return data.filter((value, index) => index % 4 === 3 && value > 128).length / (data.length / 4);
+      return { width, height, base64: new Uint8Array(copy.getImageData(0, 0, width, height).data.buffer).toBase64() };
     });
+  return { ...size, rgba: Buffer.from(base64, 'base64') };
+}
+
+/** How much of a page's canvas has ink on it, from 0 to 1. */
+export async function inkOn(page, number) {
+  const { width, height, rgba } = await pixelsOf(page, number);
+  return rgba.filter((value, index) => index % 4 === 3 && value > 128).length / (width * height);
+}

@@ -1,8 +1,8 @@
 import { findReciter, RECITERS } from '@/domain/audio/reciters';
-import { fail } from '../serve';
+import { fail } from '../fail';
 import { settings } from '../settings';
-import { canReach } from './ayah-files';
 import { hasSurah, importSurah } from './import-surah';
+import { findObstacle } from './obstacle';
 import { parseSurahList } from './surah-list';
 
 const BAR_WIDTH = 30;
@@ -28,7 +28,8 @@ export async function addRecitation([id = '', ...list]: readonly string[]): Prom
     parseSurahList(list.join(' ')) ??
     fail(`"${list.join(' ')}" is no list of surahs from 1 to 114, such as 1,112-114.`);
   const wanted = asked.filter((surah) => !hasSurah(importing.library, reciter, surah));
-  if (wanted.length > 0 && !(await canReach(importing.source))) fail(`${importing.source} cannot be reached.`);
+  const obstacle = wanted.length > 0 && (await findObstacle(importing));
+  if (obstacle) fail(obstacle);
 
   const total = wanted.reduce((sum, { ayahCount }) => sum + ayahCount, 0);
   const failed: number[] = [];

@@ -15,9 +15,8 @@ export type Importing = Readonly<{
 }>;
 
 const REQUESTS_AT_ONCE = 4;
-const PROBE_TIMEOUT_MS = 4000;
 
-const isUrl = (source: string): boolean => /^https?:\/\//.test(source);
+export const isUrl = (source: string): boolean => /^https?:\/\//.test(source);
 const locate = (source: string, name: string): string => `${source.replace(/\/$/, '')}/${name}`;
 
 function fileName(folder: string, id: AyahId): string {
@@ -30,11 +29,6 @@ const keptPath = (library: string, name: string): string => join(library, '.fetc
 
 export function forgetFetched({ library }: Importing, folder: string, ayahs: readonly AyahId[]): void {
   for (const ayah of ayahs) rmSync(keptPath(library, fileName(folder, ayah)), { force: true });
-}
-
-export async function canReach(source: string): Promise<boolean> {
-  if (!isUrl(source)) return existsSync(source);
-  return fetch(source, { method: 'HEAD', signal: AbortSignal.timeout(PROBE_TIMEOUT_MS) }).then(Boolean, () => false);
 }
 
 /** The source answers, and does not have the file. */

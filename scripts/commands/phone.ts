@@ -1,7 +1,7 @@
 import { execSync } from 'node:child_process';
 import { bundleRabbanas } from '../audio/bundle-rabbanas';
 import { runTool } from '../run-tool';
-import { fail } from '../serve';
+import { fail } from '../fail';
 
 const [platform, ...options] = process.argv.slice(2);
 

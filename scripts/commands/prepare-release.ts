@@ -1,5 +1,5 @@
 import { bundleRabbanas } from '../audio/bundle-rabbanas';
-import { fail } from '../serve';
+import { fail } from '../fail';
 
 const isRelease = process.env.EAS_BUILD_PROFILE !== 'development';
 

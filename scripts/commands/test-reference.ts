@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { runTool } from '../run-tool';
-import { fail } from '../serve';
+import { fail } from '../fail';
 
 const folder = process.env.REFERENCE_DATA;
 if (!folder || !existsSync(join(folder, 'reference')))

@@ -1,13 +1,12 @@
 import { readFileSync } from 'node:fs';
+import { watchSound } from './support/audio';
 import { button, expect, test } from './support/test';
 
 test.describe('offline', () => {
   test.use({ serviceWorkers: 'allow' });
 
   test('acceptance 11: a Rabbana plays, all play in order, and a wallpaper is saved', async ({ page, goOffline }) => {
-    await page.addInitScript(`
-      const { play } = HTMLMediaElement.prototype;
-      HTMLMediaElement.prototype.play = function () { return play.call((globalThis.sound = this)); };`);
+    await watchSound(page);
     await goOffline();
     await page.goto('/collections/rabbana');
     await expect(page.getByTestId('collection-count')).toHaveText('40');

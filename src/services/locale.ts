@@ -75,7 +75,7 @@ function localeFor(language: InterfaceLanguage): Locale {
   };
 }
 
-export const localeAtom = atom((get) => localeFor(get(languageAtom)));
+const localeAtom = atom((get) => localeFor(get(languageAtom)));
 
 export const useLocale = (): Locale => useAtomValue(localeAtom);
 

@@ -1,10 +1,6 @@
-import { reinstallApp, settle } from '@test/render-app';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { press, reinstallApp, settle } from '@test/render-app';
+import { act, screen } from '@testing-library/react-native';
 
-async function press(name) {
-  fireEvent.press(screen.getAllByRole('button', { name })[0]);
-  await settle();
-}
 const rows = () => screen.queryAllByTestId(/^bookmark-\d/);
 
 afterEach(() => jest.restoreAllMocks());

@@ -26,16 +26,27 @@ export function showFiles(files: readonly AudioFile[], droppedIds: readonly stri
   store.set(audioFilesAtom, all);
 }
 
-/** Puts files at the end of the list, drops others, and keeps the change. */
-export async function keepFiles(files: readonly AudioFile[], droppedIds: readonly string[] = []): Promise<void> {
-  showFiles(files, [...droppedIds, ...files.map(({ id }) => id)]);
+const idsOf = (files: readonly AudioFile[]): string[] => files.map(({ id }) => id);
+
+async function save(files: readonly AudioFile[], droppedIds: readonly string[] = []): Promise<void> {
   const put = files
     .filter((file) => !isDownloaded(file))
     .map(({ id, reciterId, surahId, sizeBytes, error = null, mayUseMobileData = false }) => {
       return { id, reciterId, surahId, sizeBytes, error, mayUseMobileData, position: nextPosition++ };
     });
-  const remove = [...droppedIds, ...files.filter(isDownloaded).map(({ id }) => id)];
-  await commit([{ table: audioFilesTable, put, remove }]);
+  await commit([{ table: audioFilesTable, put, remove: [...droppedIds, ...idsOf(files.filter(isDownloaded))] }]);
+}
+
+/** Puts files at the end of the list and drops others at once, and then keeps the change. */
+export function keepFiles(files: readonly AudioFile[], droppedIds: readonly string[] = []): Promise<void> {
+  showFiles(files, [...droppedIds, ...idsOf(files)]);
+  return save(files, droppedIds);
+}
+
+/** Puts files at the end of the list only after the commit, so that whatever shows as queued outlasts a kill. */
+export async function queueFiles(files: readonly AudioFile[]): Promise<void> {
+  await save(files);
+  showFiles(files, idsOf(files));
 }
 
 async function load(): Promise<void> {

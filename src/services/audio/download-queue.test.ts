@@ -76,6 +76,13 @@ test('a disk that fills on the way says so, and is not tried again', async () =>
   expect(disk.files.size).toBe(0);
 });
 
+test('of two requests made at once, the second counts the space that the first will take', async () => {
+  disk.freeBytes = 50_001_500;
+  const requests = Promise.all([enqueueDownloads('husary', [1]), enqueueDownloads('husary', [2])]);
+  await jest.advanceTimersByTimeAsync(1000);
+  expect(await requests).toMatchObject([{ outcome: 'queued' }, { outcome: 'no-space', shortfallBytes: 500 }]);
+});
+
 test('with surah 42 missing on the server, Download all finishes the other 113', async () => {
   served.delete('audio/husary/042.mp3');
   await download(ALL);

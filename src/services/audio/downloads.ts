@@ -11,7 +11,7 @@ import {
 } from '@/domain/audio/download';
 import type { SurahNumber } from '@/domain/quran/ayah';
 import { store } from '../store';
-import { audioFiles, audioFilesAtom, keepFiles, showFiles } from './audio-files';
+import { audioFiles, audioFilesAtom, keepFiles, queueFiles, showFiles } from './audio-files';
 import { listedRecording } from './catalogue';
 import { connectionAtom, runQueue, startDownloads } from './download-queue';
 import { chosenReciterIdAtom } from './reciters';
@@ -33,8 +33,7 @@ export function filesToDownload(reciterId: string, surahs: readonly SurahNumber[
   });
 }
 
-/** Queues all of the surahs or none. `mayUseMobileData` is the user's answer, where the first call asked for one. */
-export async function enqueueDownloads(
+async function enqueue(
   reciterId: string,
   surahs: readonly SurahNumber[],
   mayUseMobileData?: boolean,
@@ -53,10 +52,23 @@ export async function enqueueDownloads(
   }
   // Offline play must find this reciter before the list of downloads has been read.
   store.set(chosenReciterIdAtom, (chosen) => chosen ?? reciterId);
-  // Kept first, so that a download that has begun outlasts a kill.
-  await keepFiles(files.map((file) => ({ ...file, mayUseMobileData: isAllowed })));
+  await queueFiles(files.map((file) => ({ ...file, mayUseMobileData: isAllowed })));
   runQueue();
   return { outcome: 'queued' };
+}
+
+/** Requests take turns, so that each sees what the one before has queued. */
+let lastRequest: Promise<unknown> = Promise.resolve();
+
+/** Queues all of the surahs or none. `mayUseMobileData` is the user's answer, where the first call asked for one. */
+export function enqueueDownloads(
+  reciterId: string,
+  surahs: readonly SurahNumber[],
+  mayUseMobileData?: boolean,
+): Promise<Enqueued> {
+  const request = lastRequest.then(() => enqueue(reciterId, surahs, mayUseMobileData));
+  lastRequest = request.catch(() => {});
+  return request;
 }
 
 /** Lets files that wait for Wi-Fi go ahead. */

@@ -1,5 +1,5 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
-import { DeviceEventEmitter } from 'react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { audioPlayer } from './audio-player';
 
 jest.unmock('./audio-player');
@@ -58,7 +58,7 @@ test('an event sent before a seek does not report the old position', async () =>
 });
 
 test.each([
-  { platform: 'Android', status: { playbackState: 'buffering' } },
+  { platform: 'Android', status: { playbackState: 'buffering', playing: true } },
   { platform: 'iOS', status: { timeControlStatus: 'waitingToPlayAtSpecifiedRate' } },
 ])('waiting for data on $platform counts as playing, unless the user has paused', async ({ status }) => {
   await load();
@@ -68,6 +68,27 @@ test.each([
   audioPlayer.pause();
   emit(status);
   expect(onStatus.mock.lastCall[0].isPlaying).toBe(false);
+});
+
+// AudioModule.kt abandons the focus on every stop of the sound, and requests it in its `play` function.
+test.each([
+  { after: 'buffering', stop: { playbackState: 'buffering', playing: true } },
+  { after: 'a pause on the lock screen', stop: { playing: false } },
+])('sound that resumes after $after asks once for the audio focus, on Android only', async ({ stop }) => {
+  await load();
+  emit(stop);
+  native.playing = true;
+  emit({ playing: true });
+  emit({ playing: true });
+  expect(native.play).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
+});
+
+test('a late event of sound does not undo a pause', async () => {
+  await load();
+  emit({ playing: false });
+  native.playing = false;
+  emit({ playing: true });
+  expect(native.play).not.toHaveBeenCalled();
 });
 
 test('pulling the headphones pauses', async () => {

@@ -1,5 +1,5 @@
 import { createAudioPlayer, setAudioModeAsync, type AudioPlayer, type AudioStatus } from 'expo-audio';
-import { DeviceEventEmitter } from 'react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 export type PlayerStatus = Readonly<{ positionMs: number; isPlaying: boolean; hasEnded: boolean; hasFailed: boolean }>;
 export type NowPlaying = Readonly<{ title: string; artist: string }>;
@@ -15,6 +15,7 @@ let listener: (status: PlayerStatus) => void = () => {};
 let onLoad: ((status: AudioStatus) => void) | undefined;
 let soughtAt = 0;
 let isWanted = false;
+let wasSounding = false;
 let patience: ReturnType<typeof setTimeout> | undefined;
 
 /** iOS reports no error for a stream that has stalled, and would wait for it for ever. */
@@ -26,15 +27,25 @@ function watchForStall(isWaiting: boolean): void {
   }, STALLED_AFTER_MS);
 }
 
+/**
+ * On Android expo-audio gives up the audio focus whenever the sound stops, even to buffer, and only `play` asks for it.
+ * Sound that resumes by itself or from the lock screen would have none, and a call would not pause it.
+ */
+function keepAudioFocus(isSounding: boolean): void {
+  if (Platform.OS === 'android' && isSounding && !wasSounding && player?.playing) void audioPlayer.play();
+  wasSounding = isSounding;
+}
+
 function report(status: AudioStatus): void {
   if (onLoad) return onLoad(status);
   const seconds = player && Date.now() - soughtAt < STALE_FOR_MS ? player.currentTime : status.currentTime;
-  // Each platform has its own word for waiting for data, which neither always counts as playing.
+  // While waiting for data, iOS never says that it is playing, and Android says so even after a pause.
   const isWaiting = status.playbackState === 'buffering' || status.timeControlStatus === 'waitingToPlayAtSpecifiedRate';
   watchForStall(isWanted && isWaiting && !status.error);
+  keepAudioFocus(status.playing && !isWaiting);
   listener({
     positionMs: seconds * 1000,
-    isPlaying: status.playing || (isWanted && isWaiting),
+    isPlaying: isWaiting ? isWanted : status.playing,
     hasEnded: status.didJustFinish,
     hasFailed: !!status.error,
   });

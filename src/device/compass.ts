@@ -1,5 +1,5 @@
 import { Accelerometer, DeviceMotion, Magnetometer } from 'expo-sensors';
-import { Dimensions, Platform } from 'react-native';
+import { AppState, Dimensions, Platform, type NativeEventSubscription } from 'react-native';
 import { eased, magnitude, readingFrom, type CompassReading, type Vector } from '@/domain/qibla/heading';
 
 const INTERVAL_MS = 50;
@@ -9,14 +9,32 @@ const UPRIGHT = 0.6;
 
 /** iOS reports no rotation while the device lies flat, so it follows from the edge that was last on top. */
 function iosScreenAngle(): (up: Vector) => number | undefined {
-  let portrait = 0;
+  // Only an iPad turns its picture upside down.
+  const isPad = Platform.OS === 'ios' && Platform.isPad;
+  let portrait = isPad ? undefined : 0;
   let landscape: number | undefined;
   return ({ x, y }) => {
     if (Math.abs(x) > UPRIGHT) landscape = x > 0 ? 90 : 270;
-    if (Math.abs(y) > UPRIGHT && Platform.OS === 'ios' && Platform.isPad) portrait = y > 0 ? 0 : 180;
+    if (Math.abs(y) > UPRIGHT && isPad) portrait = y > 0 ? 0 : 180;
     const { width, height } = Dimensions.get('screen');
     return width > height ? landscape : portrait;
   };
+}
+
+let returns: NativeEventSubscription | undefined;
+
+/**
+ * Once used, Android's DeviceMotion starts five sensors at full speed on every return to the app, listeners or not.
+ * Only the removal of a last listener stops them again.
+ */
+function stopStrayMotion(): void {
+  const passing = DeviceMotion.addListener(() => passing.remove());
+}
+
+function watchAndroidScreenAngle(report: (angle: number) => void): Readonly<{ remove: () => void }> {
+  returns ??= AppState.addEventListener('change', (state) => state === 'active' && stopStrayMotion());
+  DeviceMotion.setUpdateInterval(10 * INTERVAL_MS);
+  return DeviceMotion.addListener(({ orientation }) => report(orientation));
 }
 
 /** Reads the sensors themselves: expo-location gives no heading without the location permission. */
@@ -35,8 +53,6 @@ export const compass = {
 
     Accelerometer.setUpdateInterval(INTERVAL_MS);
     Magnetometer.setUpdateInterval(INTERVAL_MS);
-    // It is only asked which way the screen is turned.
-    DeviceMotion.setUpdateInterval(10 * INTERVAL_MS);
     const subscriptions = [
       Accelerometer.addListener(({ x, y, z }) => {
         // iOS gives gravity; Android gives the push against it.
@@ -49,7 +65,7 @@ export const compass = {
         const reading = readingFrom(up, field, screenAngle ?? 0);
         report({ ...reading, fieldMicrotesla: magnitude(field), isTurnUnknown: screenAngle === undefined });
       }),
-      ...(isIos ? [] : [DeviceMotion.addListener(({ orientation }) => (screenAngle = orientation))]),
+      ...(isIos ? [] : [watchAndroidScreenAngle((angle) => (screenAngle = angle))]),
     ];
     return () => subscriptions.forEach((subscription) => subscription.remove());
   },

@@ -5,10 +5,13 @@ import {
   getLastKnownPositionAsync,
   requestForegroundPermissionsAsync,
 } from 'expo-location';
+import { Platform } from 'react-native';
 import type { Point } from '@/domain/prayer/place';
 import { toPermission, type Permission } from './permission';
 
 const FIX_TIMEOUT_MS = 30_000;
+/** Below `High`, Android goes by Wi-Fi and masts, which it must look up online. iOS turns to satellites by itself. */
+const ACCURACY = Platform.OS === 'android' ? Accuracy.High : Accuracy.Balanced;
 
 async function lastKnown(maxAgeMs: number): Promise<Point | undefined> {
   return (await getLastKnownPositionAsync({ maxAge: Math.round(maxAgeMs) }).catch(() => null))?.coords;
@@ -24,7 +27,7 @@ export const location = {
   current: (): Promise<Point | undefined> =>
     new Promise((resolve) => {
       const timer = setTimeout(() => resolve(undefined), FIX_TIMEOUT_MS);
-      getCurrentPositionAsync({ accuracy: Accuracy.Balanced, mayShowUserSettingsDialog: false })
+      getCurrentPositionAsync({ accuracy: ACCURACY, mayShowUserSettingsDialog: false })
         .then(
           ({ coords }) => resolve(coords),
           () => resolve(undefined),

@@ -25,8 +25,8 @@ async function adopt({ latitude, longitude }: Point, before: Place | undefined):
 
 async function attempt(mayAsk: boolean, recent?: Point): Promise<Locating> {
   const before = getPlace();
-  const permission = await location.permission();
-  const isAllowed = permission === 'granted' || (mayAsk && permission === 'askable' && (await location.request()));
+  // Also when denied: on Android, Expo goes on saying so after a dismissed question, or a change to "Ask every time".
+  const isAllowed = (await location.permission()) === 'granted' || (mayAsk && (await location.request()));
   if (!isAllowed) return 'denied';
   const point = (await location.current()) ?? recent;
   if (!point) return 'failed';

@@ -3,6 +3,7 @@ import type { ExpoConfig } from 'expo/config';
 const ID = 'app.offlinequran.reader';
 const [GREEN, PAPER, NIGHT] = ['#14594A', '#FAF6EA', '#0C100F'];
 const MOTION_USE = 'The motion sensors turn the Qibla compass and tell when the phone is tilted.';
+const PHOTOS_USE = 'Wallpapers that you choose are added to your photos.';
 const icon = (name: string): string => `./assets/content/icons/${name}.png`;
 
 const config: ExpoConfig = {
@@ -17,6 +18,7 @@ const config: ExpoConfig = {
     bundleIdentifier: ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
   },
   android: {
     package: ID,
@@ -29,6 +31,7 @@ const config: ExpoConfig = {
       'android.permission.HIGH_SAMPLING_RATE_SENSORS',
     ],
     blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
       'android.permission.ACTIVITY_RECOGNITION',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
@@ -63,8 +66,9 @@ const config: ExpoConfig = {
     [
       'expo-media-library',
       {
-        photosPermission: false,
-        savePhotosPermission: 'Wallpapers that you choose are added to your photos.',
+        // Never asked for, but the App Store refuses a build that links the module's reading code without it.
+        photosPermission: PHOTOS_USE,
+        savePhotosPermission: PHOTOS_USE,
         granularPermissions: [],
       },
     ],

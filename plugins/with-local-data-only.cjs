@@ -3,11 +3,12 @@ const {
   withAppDelegate,
   withDangerousMod,
   withEntitlementsPlist,
+  withInfoPlist,
 } = require('expo/config-plugins');
 const { mkdirSync, writeFileSync } = require('node:fs');
 const { join } = require('node:path');
 
-/** The folder of `src/device/private-folder.ts`, which holds the user's place and downloaded recitation. */
+/** Where `private-file.ts` and `recording-files.ts` in `src/device` keep the user's place and the recitation. */
 const FOLDER = 'no-backup';
 /** On Android the pending reminders are kept here, and a week of prayer times gives the place away. */
 const REMINDERS = 'expo.modules.notifications.SharedPreferencesNotificationsStore.xml';
@@ -57,10 +58,17 @@ function dropPush(config) {
   return config;
 }
 
+/** Nor is the background fetch that expo-task-manager adds: the top-up of reminders is a processing task. */
+function dropFetch(config) {
+  config.modResults.UIBackgroundModes = config.modResults.UIBackgroundModes.filter((mode) => mode !== 'fetch');
+  return config;
+}
+
 module.exports = (config) =>
   [
     [withDangerousMod, ['android', writeAndroidRules]],
     [withAndroidManifest, nameAndroidRules],
     [withAppDelegate, excludeFromICloud],
     [withEntitlementsPlist, dropPush],
+    [withInfoPlist, dropFetch],
   ].reduce((changed, [plugin, action]) => plugin(changed, action), config);

@@ -44,17 +44,21 @@ describe('the native projects that prebuild writes', () => {
     ]);
   });
 
-  test('iOS asks only for the permissions in use, plays in the background and has no push', () => {
+  test('iOS declares only the permissions and background modes that it needs, and has no push', () => {
     const plist = read('ios/QuranReader/Info.plist');
     // The development client adds the local network, and strips it from release builds.
     expect(plist.match(/NS\w+UsageDescription/g).filter((key) => !key.includes('LocalNetwork'))).toEqual([
       'NSLocationWhenInUseUsageDescription',
       'NSMotionUsageDescription',
       'NSPhotoLibraryAddUsageDescription',
+      'NSPhotoLibraryUsageDescription',
     ]);
-    expect(plist).toMatch(/UIBackgroundModes<\/key>\s*<array>[^]*?<string>audio<\/string>/);
+    const modes = /UIBackgroundModes<\/key>([^]*?)<\/array>/.exec(plist)[1].match(/(?<=<string>)\w+/g);
+    expect(modes.sort()).toEqual(['audio', 'processing']);
     expect(plist).toContain('<string>quranreader</string>');
-    expect(read('ios/QuranReader/QuranReader.entitlements')).not.toContain('aps-environment');
+    expect(read('ios/QuranReader/QuranReader.entitlements').match(/(?<=<key>)[^<]+/g)).toEqual([
+      'com.apple.developer.usernotifications.time-sensitive',
+    ]);
   });
 
   test('the folder with the place and the recordings stays out of both cloud backups', () => {

@@ -38,8 +38,15 @@ export const notifications = {
   async schedule({ id, at, title, body, link, sound }: Notification): Promise<void> {
     await Expo.scheduleNotificationAsync({
       identifier: id,
-      // iOS gives a date trigger back as an interval, so the time travels with the data.
-      content: { title, body, sound: sound === 'default', data: { at, link, sound } },
+      content: {
+        title,
+        body,
+        sound: sound === 'default',
+        // iOS holds any other back during a Focus, such as Sleep at Fajr, or for the scheduled summary.
+        interruptionLevel: 'timeSensitive',
+        // iOS gives a date trigger back as an interval, so the time travels with the data.
+        data: { at, link, sound },
+      },
       trigger: { type: Expo.SchedulableTriggerInputTypes.DATE, date: at, channelId: sound },
     });
   },

@@ -3,7 +3,6 @@ import { join } from 'node:path';
 import { PAGES_PER_CHUNK } from '@/domain/mushaf/mushaf-data';
 
 const MUSHAF = 'assets/assets/content/mushaf';
-const SHARED_SCRIPT = /<script src="([^"]*\/__common-[^"]*)"[^>]*><\/script>/;
 
 /** A link to a page fetches what it takes to draw it while the app's code is still loading. */
 function preloader(folder: string): string {
@@ -19,16 +18,13 @@ function preloader(folder: string): string {
 }</script>`;
 }
 
-/** Takes out of the exported `index.html` what the first page does not need. See `src/device/shared-code.ts`. */
+/** The router sorts its routes by locale, and the first such comparison loads tables. This does so during the wait. */
+const COLLATOR = `<script>'a'.localeCompare('b')</script>`;
+
 export function tunePage(folder: string): void {
   const path = join(folder, 'index.html');
-  const html = readFileSync(path, 'utf8');
-  const shared = SHARED_SCRIPT.exec(html)?.[1];
-  if (!shared) throw new Error('The exported page has no shared chunk. Has Expo changed how it splits code?');
   writeFileSync(
     path,
-    html
-      .replace(SHARED_SCRIPT, '')
-      .replace('</head>', () => `<meta name="shared-code" content="${shared}">${preloader(folder)}</head>`),
+    readFileSync(path, 'utf8').replace('</head>', () => `${preloader(folder)}${COLLATOR}</head>`),
   );
 }

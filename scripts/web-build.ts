@@ -3,6 +3,7 @@ import { cpSync, existsSync, readdirSync, readFileSync, renameSync, rmSync, stat
 import { join } from 'node:path';
 import { generateSW } from 'workbox-build';
 import { RABBANA_FOLDER } from '@/domain/audio/catalogue';
+import { compileAhead } from './compile-ahead';
 import { runTool } from './run-tool';
 import { tunePage } from './tune-page';
 
@@ -16,6 +17,7 @@ const INPUTS = [
   'package-lock.json',
   'scripts/web-build.ts',
   'scripts/tune-page.ts',
+  'scripts/compile-ahead.ts',
 ];
 
 function filesIn(path: string): string[] {
@@ -61,6 +63,7 @@ async function exportApp(folder: string): Promise<void> {
   rmSync(join(folder, 'metadata.json'));
   for (const side of [192, 512]) cpSync(`assets/content/icons/icon-${side}.png`, join(folder, `icon-${side}.png`));
   tunePage(folder);
+  compileAhead(folder);
   await writeServiceWorker(folder);
 }
 

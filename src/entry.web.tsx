@@ -1,9 +1,11 @@
 import '@expo/metro-runtime';
-// This sets up the loading of chunks.
-import 'expo';
+import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
-import { renderRootComponent } from 'expo-router/build/renderRootComponent';
 import type { ComponentProps, ComponentType } from 'react';
+import { pageOf } from '@/domain/quran/pages';
+import { parseReaderLink } from '@/features/reader/reader-link';
+import { loadMessages } from '@/services/messages';
+import { loadPage } from '@/services/mushaf';
 import { lazyPart } from '@/ui/lazy-part';
 
 type Routes = ComponentProps<typeof ExpoRoot>['context'];
@@ -26,4 +28,10 @@ const routes = Object.assign((key: string) => screens.get(key) ?? eager(key), {
   keys: () => [...eager.keys(), ...lazy.keys()],
 }) as Routes;
 
-renderRootComponent(() => <ExpoRoot context={routes} />);
+const READER_PATH = /^\/(?:page\/(?<page>\d+)|ayah\/(?<surah>\d+)\/(?<ayah>\d+))$/;
+const link = parseReaderLink(READER_PATH.exec(location.pathname)?.groups ?? {});
+
+// With these at hand the first render is the whole screen. What fails is tried again by the screen that needs it.
+const content = Promise.allSettled([loadMessages(), !('kind' in link) && loadPage(pageOf(link.ayah))]);
+const app = <ExpoRoot context={routes} />;
+void content.then(() => registerRootComponent(() => app));

@@ -1,5 +1,5 @@
 import { Canvas, createPicture, Picture, Skia, useCanvasRef, type SkTypeface } from '@shopify/react-native-skia';
-import { useEffect, useMemo, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useMemo, type ReactNode } from 'react';
 import { AppState, PixelRatio, View } from 'react-native';
 import { pixelsPerDp, type Drawing } from '@/domain/mushaf/drawing';
 import { paintSkia } from './paint-skia';
@@ -18,9 +18,11 @@ type Props = Readonly<{
   drawing: Drawing;
   /** The zoom at which the canvas is shown, and at which it is to look sharp. */
   zoom?: number;
+  /** Called once `drawing` shows. Until then the web's canvas keeps its last picture. */
+  onDrawn?: () => void;
 }>;
 
-export function GlyphCanvas({ font, drawing, zoom = 1 }: Props): ReactNode {
+export function GlyphCanvas({ font, drawing, zoom = 1, onDrawn }: Props): ReactNode {
   const { width, height } = drawing;
   const scale = pixelsPerDp(drawing, PixelRatio.get() * zoom) / PixelRatio.get();
   const picture = useMemo(
@@ -31,6 +33,8 @@ export function GlyphCanvas({ font, drawing, zoom = 1 }: Props): ReactNode {
       }),
     [font, drawing, scale],
   );
+
+  useLayoutEffect(() => onDrawn?.(), [picture, onDrawn]);
 
   // A surface can come back empty from the background.
   const canvas = useCanvasRef();

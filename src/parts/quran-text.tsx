@@ -56,7 +56,8 @@ export function QuranText(props: Props): ReactNode {
       style={[styles.text, { minHeight: size * FLOW_PITCH }, view.style]}
     >
       {blocks.map((layout, index) => (
-        <Directed key={index} direction="ltr" style={{ height: layout.height }}>
+        // Other words take a new canvas, since the old one would show its own until they are drawn.
+        <Directed key={`${ayah} ${fromWord} ${toWord} ${index}`} direction="ltr" style={{ height: layout.height }}>
           <Bands layout={layout} markings={markings} />
           <LayoutCanvas typeface={typeface!} layout={layout} isHidden={isHidden} glyphColors={glyphColors} />
           {(onPressWord || onHoldWord) && <WordPresses layout={layout} onPress={onPressWord} onHold={onHoldWord} />}

@@ -47,8 +47,6 @@ export async function loadPage(page: PageNumber): Promise<PageData> {
   return pageIn(chunk, page);
 }
 
-export const isPageLoaded = (page: PageNumber): boolean => !!chunks.peek(chunkOf(page)) && !!typefaces.peek('hafs');
-
 /** The exact text, for copying and sharing. */
 export async function loadAyahText(ayah: AyahId): Promise<string> {
   return ayahOn(await loadPage(pageOf(ayah)), ayah).text;

@@ -1,5 +1,9 @@
+import { useLayoutEffect } from 'react';
 import { View } from 'react-native';
 
 export const loadGlyphFont = async () => ({});
 
-export const GlyphCanvas = ({ drawing }) => <View testID="glyph-canvas" drawing={drawing} />;
+export function GlyphCanvas({ drawing, onDrawn }) {
+  useLayoutEffect(() => onDrawn?.(), [drawing, onDrawn]);
+  return <View testID="glyph-canvas" drawing={drawing} />;
+}

@@ -11,8 +11,8 @@ import {
 } from 'react';
 import { StyleSheet } from 'react-native';
 import { haptics } from '@/device/haptics';
-import { wordAt, type Layout, type PlacedWord, type Point } from '@/domain/mushaf/layout';
-import { pageLeft, pagesOnSheet, sheetOf, toSheetPoint, turnOfSwipe, type Arrangement } from '@/domain/mushaf/viewport';
+import { wordAt, type PlacedWord, type Point } from '@/domain/mushaf/layout';
+import { pageLeft, pagesOnSheet, toSheetPoint, turnOfSwipe, type Arrangement } from '@/domain/mushaf/viewport';
 import { PAGE_COUNT, toPageNumber, type PageNumber } from '@/domain/quran/page-number';
 import { useShortcuts } from '@/parts/use-shortcuts';
 import { loadPage } from '@/services/mushaf';
@@ -35,6 +35,8 @@ type Props = Readonly<{
   aids: ReadingAids;
   onTurn: (step: number) => void;
   onTap: () => void;
+  /** Called once there is a page to be seen. */
+  onShown: () => void;
   ref: Ref<PagerControls>;
 }>;
 
@@ -49,23 +51,19 @@ function readAround(page: PageNumber): void {
   }
 }
 
-export function Pager({ page, expected, arrangement, aids, onTurn, onTap, ref }: Props): ReactNode {
+export function Pager({ page, expected, arrangement, aids, onTurn, onTap, onShown, ref }: Props): ReactNode {
   const { room, pagesPerSheet } = arrangement;
   const glides = !useReducedMotion();
   const [motion] = useState(() => new PageMotion());
-  const [layouts] = useState(() => new Map<PageNumber, Layout>());
   /** The zoom that the sheet in view is drawn for. It follows a pinch once that ends. */
   const [drawnZoom, setDrawnZoom] = useState(1);
-  const [sheet, count] = [sheetOf(page, arrangement), PAGE_COUNT / pagesPerSheet];
+  const count = PAGE_COUNT / pagesPerSheet;
   // A swipe ends in a glide. Any other change of sheet is shown at once.
   const [wasSwiped, setSwiped] = useState(false);
+  const { sheet, slots, layouts, report } = useDrawnSheets(page, expected, arrangement, wasSwiped ? GLIDE_MS : REST_MS);
   useEffect(() => (wasSwiped ? afterPaint(() => setSwiped(false), GLIDE_MS) : undefined), [wasSwiped, sheet]);
-  const slots = useDrawnSheets(
-    sheet,
-    expected && sheetOf(expected, arrangement),
-    count,
-    wasSwiped ? GLIDE_MS : REST_MS,
-  );
+  const hasDrawn = layouts.size > 0;
+  useEffect(() => (hasDrawn ? afterPaint(onShown) : undefined), [hasDrawn, onShown]);
   const dragAxis = useRef<'turn' | 'pan'>(undefined);
 
   const slideTo = useEffectEvent((offset: number) => motion.slideTo(offset, wasSwiped));
@@ -126,8 +124,8 @@ export function Pager({ page, expected, arrangement, aids, onTurn, onTap, ref }:
 
   const inView = useMemo(() => ({ sheet, zoom: drawnZoom }), [sheet, drawnZoom]);
   const row = useMemo(
-    () => <SheetRow {...{ slots, arrangement, aids, layouts, motion }} />,
-    [slots, arrangement, aids, layouts, motion],
+    () => <SheetRow {...{ slots, arrangement, aids, report, motion }} />,
+    [slots, arrangement, aids, report, motion],
   );
   return (
     <Directed direction="ltr" style={styles.fill}>

@@ -1,5 +1,4 @@
-import { useAtomValue } from 'jotai';
-import { useCallback, useMemo, useRef, useState, type ComponentType, type ReactNode } from 'react';
+import { useCallback, useMemo, useReducer, useRef, useState, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { bookmarkId } from '@/domain/bookmark';
@@ -8,7 +7,7 @@ import { AYAH_COUNT, FIRST_AYAH, type AyahId, type AyahRange } from '@/domain/qu
 import type { Purpose } from '@/domain/quran/links';
 import { useKeepAwake } from '@/parts/use-keep-awake';
 import { useShortcuts } from '@/parts/use-shortcuts';
-import { bookmarkIdsAtom, toggleBookmark } from '@/services/bookmarks';
+import { toggleBookmark } from '@/services/bookmarks';
 import { goToProblem } from '@/services/go-to-problem';
 import { BadLink } from '@/ui/bad-link';
 import { lazyPart } from '@/ui/lazy-part';
@@ -22,6 +21,7 @@ import type { OpenSheet } from './reader-sheets';
 import { ReaderToolbar, type ToolbarAction } from './reader-toolbar';
 import type { MenuTarget } from './reading-aids';
 import { useHideAndReveal } from './use-hide-and-reveal';
+import { useMarks } from './use-marks';
 import { useReader } from './use-reader';
 import { useReadingAids } from './use-reading-aids';
 
@@ -67,8 +67,11 @@ function OpenReader({ link, Foot }: Readonly<{ link: ReaderLink; Foot: Props['Fo
   const pager = useRef<PagerControls>(null);
   const [sheet, setSheet] = useState<OpenSheet>();
   const [showsToolbar, setShowsToolbar] = useState(true);
+  const [isPageShown, notePageShown] = useReducer(() => true, false);
+  const marks = useMarks(isPageShown || view !== 'page');
   const aids = useReadingAids({
     selected: sheet?.kind === 'menu' ? sheet.target.ayah : reader.sought,
+    marks,
     hide,
     openMenu: useCallback((target: MenuTarget) => setSheet({ kind: 'menu', target }), []),
     explainWord: useCallback((word: WordRef) => setSheet({ kind: 'tajweed', word }), []),
@@ -84,7 +87,7 @@ function OpenReader({ link, Foot }: Readonly<{ link: ReaderLink; Foot: Props['Fo
   };
   const act = useStableCallback((action: ToolbarAction) => actions[action]());
   const openOptions = useCallback(() => setSheet({ kind: 'options' }), []);
-  const isBookmarked = useAtomValue(bookmarkIdsAtom).has(bookmarkId({ kind: 'page', ayah }));
+  const isBookmarked = marks.bookmarks.has(bookmarkId({ kind: 'page', ayah }));
   useKeepAwake();
   useShortcuts({
     ArrowLeft: actions.next,
@@ -111,6 +114,7 @@ function OpenReader({ link, Foot }: Readonly<{ link: ReaderLink; Foot: Props['Fo
               arrangement={reader.arrangement}
               aids={aids}
               onTurn={turn}
+              onShown={notePageShown}
               onTap={() => setShowsToolbar(!showsToolbar)}
             />
           ) : (

@@ -1,21 +1,19 @@
 import { createContext, memo, use, type ReactNode } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { MOVING_LAYER } from '@/device/animation';
-import type { Layout } from '@/domain/mushaf/layout';
 import { pageLeft, pagesOnSheet, type Arrangement } from '@/domain/mushaf/viewport';
-import type { PageNumber } from '@/domain/quran/page-number';
 import { useTheme } from '@/ui/theme';
 import { MushafPage } from './mushaf-page';
 import type { PageMotion } from './page-motion';
 import type { ReadingAids } from './reading-aids';
-import type { Slots } from './use-drawn-sheets';
+import type { ReportPage, Slots } from './use-drawn-sheets';
 
 /** It passes by the row and its gestures, so that a turn renders only the two sheets concerned. */
 export const InViewContext = createContext({ sheet: 0, zoom: 1 });
 
-type Shared = Readonly<{ arrangement: Arrangement; aids: ReadingAids; layouts: Map<PageNumber, Layout> }>;
+type Shared = Readonly<{ arrangement: Arrangement; aids: ReadingAids; report: ReportPage }>;
 
-function Pages({ sheet, arrangement, aids, layouts }: Shared & { sheet: number }): ReactNode {
+function Pages({ sheet, arrangement, aids, report }: Shared & { sheet: number }): ReactNode {
   const inView = use(InViewContext);
   return pagesOnSheet(sheet, arrangement).map((page, index) => (
     <MushafPage
@@ -26,7 +24,7 @@ function Pages({ sheet, arrangement, aids, layouts }: Shared & { sheet: number }
       zoom={sheet === inView.sheet ? inView.zoom : 1}
       isInView={sheet === inView.sheet}
       aids={aids}
-      layouts={layouts}
+      report={report}
     />
   ));
 }

@@ -3,7 +3,6 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { showAddress } from '@/device/address-bar';
 import type { AyahId } from '@/domain/quran/ayah';
 import { pageOf } from '@/domain/quran/pages';
-import { isPageLoaded, loadPage } from '@/services/mushaf';
 import { lessonPlaceAtom, readingPlaceAtom, saveReadingPlace } from '@/services/reading-place';
 import { store } from '@/services/store';
 import { relink, type ReaderLink } from './reader-link';
@@ -49,13 +48,8 @@ export function useReaderPlace(link: ReaderLink): ReaderPlace {
   const jumpTo = useCallback(
     (ayah: AyahId, isSought = false) => {
       now.current.isLookingUp = false;
-      // The old page stays up until the new one can be drawn. If that fails, the page itself says so.
-      const go = (): void => {
-        show(ayah, isSought ? ayah : undefined);
-        showAddress(relink(now.current.link, ayah).address);
-      };
-      if (isPageLoaded(pageOf(ayah))) go();
-      else loadPage(pageOf(ayah)).then(go, go);
+      show(ayah, isSought ? ayah : undefined);
+      showAddress(relink(now.current.link, ayah).address);
     },
     [show],
   );

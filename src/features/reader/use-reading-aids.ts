@@ -5,24 +5,23 @@ import { isHidden, wordKey } from '@/domain/hifz/hiding';
 import type { PlacedWord, WordRef } from '@/domain/mushaf/layout';
 import type { AyahId } from '@/domain/quran/ayah';
 import type { Marking } from '@/parts/bands';
-import { bookmarkIdsAtom } from '@/services/bookmarks';
 import { recitingAyahAtom } from '@/services/player/state';
 import { tajweedOnAtom } from '@/services/reader-view';
-import { mistakesAtom } from '@/services/word-mistakes';
 import type { MenuTarget, ReadingAids } from './reading-aids';
 import type { HideAndReveal } from './use-hide-and-reveal';
+import type { Marks } from './use-marks';
 
 type Inputs = Readonly<{
   selected?: AyahId;
+  marks: Marks;
   hide: HideAndReveal;
   openMenu: (target: MenuTarget) => void;
   explainWord: (word: WordRef) => void;
 }>;
 
-export function useReadingAids({ selected, hide, openMenu, explainWord }: Inputs): ReadingAids {
+export function useReadingAids({ selected, marks, hide, openMenu, explainWord }: Inputs): ReadingAids {
   const reciting = useAtomValue(recitingAyahAtom);
-  const bookmarks = useAtomValue(bookmarkIdsAtom);
-  const mistakes = useAtomValue(mistakesAtom);
+  const { bookmarks, mistakes } = marks;
   const isTajweedOn = useAtomValue(tajweedOnAtom);
   const { hiding, tap } = hide;
 

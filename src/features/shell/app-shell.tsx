@@ -27,7 +27,7 @@ function useChosenTheme(): Theme {
 /** False only before the first screen. If the messages cannot be read, the interface is in English. */
 function useMessagesReady(): boolean {
   const language = useAtomValue(languageAtom);
-  const [isReady, setReady] = useState(language === 'en');
+  const [isReady, setReady] = useState(useAtomValue(spokenLanguageAtom) === language);
   useEffect(() => {
     void loadMessages()
       .catch(console.warn)

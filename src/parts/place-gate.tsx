@@ -10,9 +10,35 @@ import type { Place } from '@/domain/prayer/place';
 import { locate, locateIfMissing, locatingAtom, refreshPlace } from '@/services/prayer/locate';
 import { placeAtom } from '@/services/prayer/place';
 import { Button } from '@/ui/button';
+import { Section } from '@/ui/section';
 import { StateMessage } from '@/ui/state-message';
+import { LinkRow } from './link-row';
+import { useClockWarning } from './use-clock-warning';
 
 const openSettings = (): void => router.navigate('/settings/prayer');
+
+/** Says so if the user may no longer be at the place. */
+function PlaceDoubt({ place }: Readonly<{ place: Place }>): ReactNode {
+  const { t } = useLingui();
+  const locating = useAtomValue(locatingAtom);
+  const clockWarning = useClockWarning(place);
+  const isStale = place.located && (locating === 'denied' || locating === 'failed');
+  if (!clockWarning && !isStale) return null;
+  return (
+    <Section>
+      {clockWarning ? (
+        <LinkRow {...clockWarning} />
+      ) : (
+        <LinkRow
+          icon={MapPinOff}
+          title={t`Set your location manually`}
+          subtitle={t`Your location could not be updated, so the last one known is used.`}
+          href="/settings/prayer"
+        />
+      )}
+    </Section>
+  );
+}
 
 /** Draws its children once there is a place. Until then it looks for one, or offers to set one by hand. */
 export function PlaceGate({ children }: Readonly<{ children: (place: Place) => ReactNode }>): ReactNode {
@@ -27,7 +53,14 @@ export function PlaceGate({ children }: Readonly<{ children: (place: Place) => R
       return () => foreground?.remove();
     }, []),
   );
-  if (place) return children(place);
+  if (place) {
+    return (
+      <>
+        <PlaceDoubt place={place} />
+        {children(place)}
+      </>
+    );
+  }
 
   if (locating === 'idle' || locating === 'searching') {
     return (

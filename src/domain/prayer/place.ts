@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { HOUR_MS } from './day';
-import { usableZone } from './time-zone';
+import { FIXED_ZONES, usableZone, zoneOffsetMs } from './time-zone';
 
 export type Point = Readonly<{ latitude: number; longitude: number }>;
 
@@ -39,4 +39,13 @@ export function needsLocating(place: Place, now: number, deviceZone: string, rec
   if (!place.located) return false;
   const isOld = Math.abs(now - place.located.at) >= REFRESH_MS;
   return isOld || place.located.deviceZone !== deviceZone || (!!recent && distanceKm(place, recent) > JOURNEY_KM);
+}
+
+/**
+ * Whether the device's clock differs from the place's, as after a journey. A fixed offset, or a zone that was set on
+ * a place located under this very clock, is the user's correction of the device, and does not count.
+ */
+export function isOnAnotherClock({ timeZone, located }: Place, now: number, deviceZone: string): boolean {
+  const isMeant = located ? located.deviceZone === deviceZone : FIXED_ZONES.includes(timeZone);
+  return !isMeant && zoneOffsetMs(now, timeZone) !== zoneOffsetMs(now, deviceZone);
 }

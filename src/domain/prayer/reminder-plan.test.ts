@@ -42,7 +42,7 @@ test('prayers come first within the 64 that iOS keeps', () => {
 test('with nothing switched on there is no last notice', () => expect(plan('2027-03-15T00:00Z', {})).toEqual([]));
 
 test('the calendar file has an alarm at each prayer, in UTC, and does not name the place', () => {
-  const text = calendarFile(table, daysOfMonths(Date.parse('2027-03-15') / DAY_MS), (prayer) => prayer);
+  const text = calendarFile(table, daysOfMonths(Date.parse('2027-03-15') / DAY_MS), ({ prayer }) => prayer);
   expect(text.match(/BEGIN:VALARM/g)).toHaveLength(31 * 5);
   expect(text).toMatch(/UID:2027-03-28-dhuhr@[^]{0,120}DTSTART:20270328T120700Z/);
   expect(text).toMatch(/^TRIGGER:PT1S\r$/m);

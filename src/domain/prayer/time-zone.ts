@@ -28,7 +28,7 @@ export function instantAt(day: Day, minutes: number, timeZone: string): number {
   return clock - zoneOffsetMs(clock - zoneOffsetMs(clock, timeZone), timeZone);
 }
 
-export function isKnownZone(timeZone: string): boolean {
+function isKnownZone(timeZone: string): boolean {
   try {
     return timeZone !== '' && formatIn(timeZone) !== undefined;
   } catch {
@@ -58,14 +58,14 @@ export const FIXED_ZONES = Array.from({ length: 27 }, (_, index) => 12 - index).
 );
 
 /** Such as `UTC+5:30`. */
-export function offsetName(instant: number, timeZone: string): string {
+function offsetName(instant: number, timeZone: string): string {
   const offset = zoneOffsetMs(instant, timeZone);
   const [hours, minutes] = [Math.trunc(Math.abs(offset) / HOUR_MS), (Math.abs(offset) % HOUR_MS) / MINUTE_MS];
   return `UTC${offset < 0 ? '−' : '+'}${hours}${minutes ? `:${minutes}` : ''}`;
 }
 
-/** Such as `Asia/Karachi (UTC+5)`. */
-export function zoneName(instant: number, timeZone: string): string {
-  const offset = offsetName(instant, timeZone);
+/** Such as `Asia/Karachi (UTC+5)` or, for instants on both sides of a clock change, `Europe/London (UTC+0, UTC+1)`. */
+export function zoneName(instants: number | readonly number[], timeZone: string): string {
+  const offset = [...new Set([instants].flat().map((instant) => offsetName(instant, timeZone)))].join(', ');
   return FIXED_ZONES.includes(timeZone) ? offset : `${timeZone.replaceAll('_', ' ')} (${offset})`;
 }

@@ -203,11 +203,15 @@ test.each([
   expect(tableOf(PLACES[place]).on(day(date)).estimated).toEqual(estimated);
 });
 
-test('the night is divided from Maghrib to Fajr', () => {
+test('the night is divided from Maghrib to Fajr, and is an estimate if that Fajr is', () => {
   const table = {
-    on: (date) => ({ times: { fajr: date * DAY_MS + 6 * HOUR_MS, maghrib: date * DAY_MS + 18 * HOUR_MS } }),
+    on: (date) => ({
+      times: { fajr: date * DAY_MS + 6 * HOUR_MS, maghrib: date * DAY_MS + 18 * HOUR_MS },
+      estimated: date === 2 ? ['fajr'] : [],
+    }),
   };
-  expect(nightAfter(table, 0)).toEqual({ middle: 24 * HOUR_MS, lastThird: 26 * HOUR_MS });
+  expect(nightAfter(table, 0)).toEqual({ middle: 24 * HOUR_MS, lastThird: 26 * HOUR_MS, isEstimated: false });
+  expect(nightAfter(table, 1).isEstimated).toBe(true);
 });
 
 test.each([
@@ -217,7 +221,7 @@ test.each([
   ['2027-03-08T19:00Z', undefined],
 ])('in London at %s the fast to show is that of %s', (now, date) => {
   const fast = currentFast(tableOf(PLACES.London), Date.parse(now), 0);
-  expect(fast && new Date(fast.iftar).toISOString().slice(0, 10)).toBe(date);
+  expect(fast && new Date(fast.iftar.at).toISOString().slice(0, 10)).toBe(date);
 });
 
 test('the Hijri date follows Umm al-Qura and the adjustment, and ends with its table', () => {

@@ -5,18 +5,22 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PrayerTime } from '@/domain/prayer/moments';
 import type { Place } from '@/domain/prayer/place';
+import { dayIn } from '@/domain/prayer/time-zone';
+import { useLocale } from '@/services/locale';
 import { placeName, timeName } from '@/services/prayer/names';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { radius, space, useTheme } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
-import { countdown } from './wording';
+import { countdown, noteLine } from './wording';
 
 type Props = Readonly<{ place: Place; next: PrayerTime; now: number }>;
 
 export function CountdownCard({ place, next, now }: Props): ReactNode {
   const { t } = useLingui();
   const { colors } = useTheme();
+  const { formatTime } = useLocale();
+  const today = dayIn(now, place.timeZone);
   const [name, prayer, remaining] = [placeName(place), timeName(next.prayer), countdown(next.at - now)];
   return (
     <View style={[styles.card, { backgroundColor: colors.feature }]}>
@@ -32,6 +36,14 @@ export function CountdownCard({ place, next, now }: Props): ReactNode {
       </Touchable>
       <Text variant="title" tone="onFeature" maxFontSizeMultiplier={1.5}>
         {t`${prayer} ${remaining}`}
+      </Text>
+      <Text testID="next-prayer-time" tone="onFeature">
+        {noteLine(
+          formatTime(next.at, place.timeZone),
+          dayIn(next.at, place.timeZone) > today && next.day > today && t`Tomorrow`,
+          next.day < today && t`Listed under yesterday`,
+          next.isEstimated && t`Estimated`,
+        )}
       </Text>
     </View>
   );

@@ -1,27 +1,39 @@
 import { useLingui } from '@lingui/react/macro';
+import { useAtomValue } from 'jotai';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { saveFile } from '@/device/save-file';
 import { daysOfMonths, gregorianDate, isoDate, toDay, type Day } from '@/domain/prayer/day';
-import { dayIn } from '@/domain/prayer/time-zone';
+import type { PrayerTime } from '@/domain/prayer/moments';
+import type { Place } from '@/domain/prayer/place';
+import { inEffect } from '@/domain/prayer/settings';
+import { dayIn, zoneName } from '@/domain/prayer/time-zone';
+import { LinkRow } from '@/parts/link-row';
 import { PlaceGate } from '@/parts/place-gate';
 import { useMinute } from '@/parts/use-minute';
+import { dayName } from '@/services/device-day';
 import { showNotice } from '@/services/notices';
 import { hijriText } from '@/services/prayer/hijri';
-import { timeName } from '@/services/prayer/names';
+import { placeName, timeName } from '@/services/prayer/names';
+import { prayerSettingsAtom } from '@/services/prayer/settings';
 import { useTimetable } from '@/services/prayer/timetable';
 import { Loading } from '@/ui/loading';
 import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
-import { MonthTable } from './month-table';
+import { space } from '@/ui/theme';
+import { MonthTable, TABLE_WIDTH } from './month-table';
 import { PeriodBar } from './period-bar';
-import { dayText } from './wording';
+import { asrName, methodName, noteLine } from './wording';
 
-function Month(): ReactNode {
+function Month({ place }: Readonly<{ place: Place }>): ReactNode {
   const { t } = useLingui();
   const now = useMinute();
   const timetable = useTimetable();
+  const { method, asr } = inEffect(useAtomValue(prayerSettingsAtom), place.country);
+  const isNarrow = useWindowDimensions().width < TABLE_WIDTH + 2 * space.lg;
   const [monthsAhead, setMonthsAhead] = useState(0);
   if (!timetable) return <Loading />;
 
@@ -29,30 +41,44 @@ function Month(): ReactNode {
   const { year, month } = gregorianDate(today);
   const first = toDay({ year, month: month + monthsAhead, day: 1 });
   const days = daysOfMonths(first);
-  const monthName = dayText(first, { month: 'long', year: 'numeric' });
+  const noons = [first, days.at(-1)!].map((day) => timetable.on(day).times.dhuhr);
+  const monthName = dayName(first, { month: 'long', year: 'numeric' });
 
+  function eventName(time: PrayerTime): string {
+    const prayer = timeName(time.prayer);
+    return time.isEstimated ? t`${prayer} (estimated)` : prayer;
+  }
   const exportDays = async (span: readonly Day[]): Promise<void> => {
     try {
       const { calendarFile } = await import('@/domain/prayer/calendar-file');
       const name = `prayer-times-${isoDate(first)}-to-${isoDate(span.at(-1)!)}.ics`;
-      await saveFile({ name, mimeType: 'text/calendar', text: calendarFile(timetable, span, timeName) });
+      await saveFile({ name, mimeType: 'text/calendar', text: calendarFile(timetable, span, eventName) });
     } catch {
       showNotice({ message: t`The calendar file could not be saved. Try again.`, isFailure: true });
     }
   };
-  const hasEstimates = days.some((day) => timetable.on(day).estimated.length > 0);
   return (
     <>
-      <Section footer={hasEstimates ? t`* Estimated: the sun gives no clear sign for this time.` : undefined}>
-        <PeriodBar
-          title={monthName}
-          subtitle={`${hijriText(first)} – ${hijriText(days.at(-1)!)}`}
-          previousLabel={t`Previous month`}
-          nextLabel={t`Next month`}
-          onStep={(step) => setMonthsAhead(monthsAhead + step)}
+      <Section>
+        <LinkRow
+          icon={MapPin}
+          title={placeName(place)}
+          subtitle={noteLine(methodName(method), asrName(asr), zoneName(noons, place.timeZone))}
+          href="/settings/prayer"
         />
-        <MonthTable timetable={timetable} days={days} today={today} />
       </Section>
+      <View style={isNarrow && styles.edgeToEdge}>
+        <Section>
+          <PeriodBar
+            title={monthName}
+            subtitle={`${hijriText(first)} –\n${hijriText(days.at(-1)!)}`}
+            previousLabel={t`Previous month`}
+            nextLabel={t`Next month`}
+            onStep={(step) => setMonthsAhead(monthsAhead + step)}
+          />
+          <MonthTable timetable={timetable} days={days} today={today} />
+        </Section>
+      </View>
       <Section
         title={t`Calendar file`}
         footer={t`Each prayer becomes an event with an alarm. Import it into a calendar of its own, which is easy to replace when you move.`}
@@ -72,7 +98,9 @@ export function MonthScreen(): ReactNode {
   const { t } = useLingui();
   return (
     <Screen title={t`Month timetable`}>
-      <PlaceGate>{() => <Month />}</PlaceGate>
+      <PlaceGate>{(place) => <Month place={place} />}</PlaceGate>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ edgeToEdge: { marginHorizontal: -space.lg } });

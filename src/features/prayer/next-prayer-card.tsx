@@ -6,8 +6,8 @@ import type { ReactNode } from 'react';
 import { currentFast, nextPrayer } from '@/domain/prayer/moments';
 import { dayIn } from '@/domain/prayer/time-zone';
 import { LinkRow } from '@/parts/link-row';
+import { useClockWarning } from '@/parts/use-clock-warning';
 import { useMinute } from '@/parts/use-minute';
-import { useLocale } from '@/services/locale';
 import { hijriText } from '@/services/prayer/hijri';
 import { placeName, timeName } from '@/services/prayer/names';
 import { placeAtom } from '@/services/prayer/place';
@@ -15,16 +15,16 @@ import { prayerSettingsAtom } from '@/services/prayer/settings';
 import { useTimetable } from '@/services/prayer/timetable';
 import { Row } from '@/ui/row';
 import { Section } from '@/ui/section';
-import { Text } from '@/ui/text';
+import { ClockTime } from './clock-time';
 import { countdown } from './wording';
 
 export function NextPrayerCard(): ReactNode {
   const { t } = useLingui();
-  const { formatTime } = useLocale();
   const now = useMinute();
   const place = useAtomValue(placeAtom);
   const { hijriAdjustment } = useAtomValue(prayerSettingsAtom);
   const timetable = useTimetable();
+  const clockWarning = useClockWarning(place);
   if (!place) {
     return (
       <Section>
@@ -42,23 +42,20 @@ export function NextPrayerCard(): ReactNode {
   const next = nextPrayer(timetable, now);
   const fast = currentFast(timetable, now, hijriAdjustment);
   const [prayer, remaining] = [timeName(next.prayer), countdown(next.at - now)];
-  const clock = (instant: number, variant: 'heading' | 'label'): ReactNode => (
-    <Text variant={variant} tone="accent" maxFontSizeMultiplier={1.5}>
-      {formatTime(instant, place.timeZone)}
-    </Text>
-  );
+  const { timeZone } = place;
   return (
     <Section>
       <Row
         testID="next-prayer"
         icon={Clock}
         title={t`${prayer} ${remaining}`}
-        subtitle={`${placeName(place)} · ${hijriText(dayIn(now, place.timeZone))}`}
-        trailing={clock(next.at, 'heading')}
+        subtitle={`${placeName(place)} · ${hijriText(dayIn(now, timeZone))}`}
+        trailing={<ClockTime {...next} timeZone={timeZone} variant="heading" />}
         onPress={() => router.navigate('/prayer')}
       />
-      {fast && <Row title={t`Suhoor ends`} trailing={clock(fast.suhoorEnds, 'label')} />}
-      {fast && <Row title={t`Iftar`} trailing={clock(fast.iftar, 'label')} />}
+      {fast && <Row title={t`Suhoor ends`} trailing={<ClockTime {...fast.suhoorEnds} timeZone={timeZone} />} />}
+      {fast && <Row title={t`Iftar`} trailing={<ClockTime {...fast.iftar} timeZone={timeZone} />} />}
+      {clockWarning && <LinkRow {...clockWarning} />}
     </Section>
   );
 }

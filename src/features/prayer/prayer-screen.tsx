@@ -3,10 +3,9 @@ import { router } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Compass from 'lucide-react-native/icons/compass';
-import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Settings from 'lucide-react-native/icons/settings';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { notifications } from '@/device/notifications';
 import { nextPrayer, nightAfter } from '@/domain/prayer/moments';
 import type { Place } from '@/domain/prayer/place';
@@ -17,9 +16,8 @@ import { LinkRow } from '@/parts/link-row';
 import { PlaceGate } from '@/parts/place-gate';
 import { ReminderBlocked, useRemindersBlocked } from '@/parts/reminder-blocked';
 import { useMinute } from '@/parts/use-minute';
-import { useLocale } from '@/services/locale';
+import { dayName } from '@/services/device-day';
 import { hijriText } from '@/services/prayer/hijri';
-import { locatingAtom } from '@/services/prayer/locate';
 import { prayerSettingsAtom } from '@/services/prayer/settings';
 import { useTimetable } from '@/services/prayer/timetable';
 import { Button } from '@/ui/button';
@@ -28,51 +26,37 @@ import { Loading } from '@/ui/loading';
 import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
-import { Text } from '@/ui/text';
+import { ClockTime } from './clock-time';
 import { CountdownCard } from './countdown-card';
 import { PeriodBar } from './period-bar';
 import { TimeRow } from './time-row';
-import { asrName, dayText, methodName } from './wording';
+import { useDaysAhead } from './use-days-ahead';
+import { asrName, estimateReason, methodName, nearDayName, noteLine } from './wording';
 
 function PrayerDay({ place }: Readonly<{ place: Place }>): ReactNode {
   const { t } = useLingui();
-  const { formatTime } = useLocale();
   const now = useMinute();
   const timetable = useTimetable();
   const { method, asr } = inEffect(useAtomValue(prayerSettingsAtom), place.country);
-  const locating = useAtomValue(locatingAtom);
   const isBlocked = useRemindersBlocked();
-  const [daysAhead, setDaysAhead] = useState(0);
+  const [daysAhead, setDaysAhead] = useDaysAhead();
   if (!timetable) return <Loading />;
 
   const day = dayIn(now, place.timeZone) + daysAhead;
   const next = nextPrayer(timetable, now);
-  const night = nightAfter(timetable, day);
-  const clock = (instant: number): ReactNode => <Text variant="label">{formatTime(instant, place.timeZone)}</Text>;
-  const hasEstimates = timetable.on(day).estimated.length > 0;
+  // Someone who rises before dawn wants the night that is under way.
+  const isBeforeDawn = daysAhead === 0 && now < timetable.on(day).times.fajr;
+  const night = nightAfter(timetable, isBeforeDawn ? day - 1 : day);
+  const clock = (at: number): ReactNode => (
+    <ClockTime at={at} isEstimated={night.isEstimated} timeZone={place.timeZone} />
+  );
   return (
     <>
       <CountdownCard place={place} next={next} now={now} />
-      {place.located && (locating === 'denied' || locating === 'failed') && (
-        <Section>
-          <LinkRow
-            icon={MapPinOff}
-            title={t`Set your location manually`}
-            subtitle={t`Your location could not be updated. These times are for the last one known.`}
-            href="/settings/prayer"
-          />
-        </Section>
-      )}
-      <Section
-        footer={
-          hasEstimates
-            ? t`The sun gives no clear sign for the estimated times on this day, so a rule stands in. Follow your local scholars where they differ.`
-            : undefined
-        }
-      >
+      <Section footer={estimateReason(timetable.on(day).estimated)}>
         <PeriodBar
-          title={dayText(day, { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' })}
-          subtitle={hijriText(day)}
+          title={dayName(day, { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' })}
+          subtitle={noteLine(nearDayName(daysAhead), hijriText(day))}
           previousLabel={t`Previous day`}
           nextLabel={t`Next day`}
           onStep={(step) => setDaysAhead(daysAhead + step)}
@@ -89,7 +73,7 @@ function PrayerDay({ place }: Readonly<{ place: Place }>): ReactNode {
         {isBlocked && <ReminderBlocked />}
       </Section>
       {daysAhead !== 0 && <Button kind="secondary" label={t`Back to today`} onPress={() => setDaysAhead(0)} />}
-      <Section title={t`The night`}>
+      <Section title={daysAhead === 0 ? t`Tonight` : t`The night`}>
         <Row title={t`Middle of the night`} trailing={clock(night.middle)} />
         <Row title={t`Last third begins`} trailing={clock(night.lastThird)} />
       </Section>

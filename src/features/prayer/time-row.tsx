@@ -23,6 +23,7 @@ import { IconButton } from '@/ui/icon-button';
 import { Row } from '@/ui/row';
 import { Text } from '@/ui/text';
 import { space, TOUCH_SIZE, useTheme } from '@/ui/theme';
+import { noteLine } from './wording';
 
 const ICONS = { fajr: MoonStar, sunrise: Sunrise, dhuhr: Sun, asr: CloudSun, maghrib: Sunset, isha: Moon };
 
@@ -53,21 +54,21 @@ export function TimeRow({ timetable, day, name, isNext }: Props): ReactNode {
   const { formatTime } = useLocale();
   const { times, estimated, moved, hasRamadanIsha } = timetable.on(day);
   const fallsOn = dayIn(times[name], timetable.timeZone);
-  const notes = [
+  const notes = noteLine(
     isNext && t`Next prayer`,
     estimated.includes(name) && t`Estimated`,
     moved.includes(name) && t`Moved to keep the order`,
     fallsOn > day && t`After midnight`,
     fallsOn < day && t`Before midnight`,
     name === 'isha' && hasRamadanIsha && t`30 minutes later in Ramadan`,
-  ];
+  );
   const tone = isNext ? 'accent' : name === 'sunrise' ? 'muted' : 'ink';
   return (
     <Row
       icon={ICONS[name]}
       tone={tone === 'ink' ? undefined : tone}
       title={timeName(name)}
-      subtitle={notes.filter(Boolean).join(' · ')}
+      subtitle={notes}
       trailing={
         <Text testID={`time-${name}`} variant="heading" tone={tone} maxFontSizeMultiplier={1.3} style={styles.time}>
           {formatTime(times[name], timetable.timeZone)}

@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
-import { DAY_MS, MINUTE_MS, type Day } from '@/domain/prayer/day';
+import { MINUTE_MS } from '@/domain/prayer/day';
 import type { AsrSchool, MethodName } from '@/domain/prayer/methods';
+import type { TimeName } from '@/domain/prayer/prayers';
 import { currentLocale } from '@/services/locale';
 
 export function methodName(method: MethodName): string {
@@ -32,6 +33,18 @@ export function countdown(remainingMs: number): string {
   return total < 60 ? t`in ${minutes} min` : t`in ${hours} h ${minutes} min`;
 }
 
-export function dayText(day: Day, options: Intl.DateTimeFormatOptions): string {
-  return currentLocale().formatDate(day * DAY_MS, { ...options, timeZone: 'UTC' });
+export function estimateReason(estimated: readonly TimeName[]): string | undefined {
+  if (estimated.length === 0) return undefined;
+  return estimated.includes('sunrise') && estimated.includes('maghrib')
+    ? t`There is no sunrise or sunset here on this day, so the estimated times are those of latitude 65°. Follow your local scholars where they differ.`
+    : t`The sun gives no clear sign for the estimated times on this day, so a rule stands in. Follow your local scholars where they differ.`;
 }
+
+/** Undefined for a day that is further off. */
+export function nearDayName(daysAhead: number): string | undefined {
+  return [t`Yesterday`, t`Today`, t`Tomorrow`][daysAhead + 1];
+}
+
+/** Joins those of the notes that apply. */
+export const noteLine = (...notes: readonly (string | false | undefined)[]): string =>
+  notes.filter(Boolean).join(' · ');

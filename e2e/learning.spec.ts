@@ -43,7 +43,7 @@ test('a student’s week: a cap of three pages, a page forgotten, and days misse
   await revise('2027-01-04', { 600: 'Easy', 601: 'Forgot', 602: 'Easy' });
   await revise('2027-01-05', { 601: 'Forgot', 603: 'Easy', 604: 'Easy' });
   await revise('2027-01-06', { 601: 'Forgot' });
-  // After three days away all five are due, and the three that have waited longest come first.
+  // After three days away all five are due, and the forgotten one comes with the two that have waited longest.
   await revise('2027-01-10', { 600: 'Good', 601: 'Forgot', 602: 'Good' });
   await expect(page.getByText('2 more pages wait for another day.')).toBeVisible();
   await expect(button(page, 'Juz 30: 5 of 23 pages memorised, 1 weak')).toBeVisible();

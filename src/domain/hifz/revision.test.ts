@@ -31,6 +31,16 @@ test('the cap counts what was revised today, and keeps the pages longest due', (
   expect(dailyList(revisions, 10, 3)).toMatchObject({ due: [{ page: 1 }, { page: 3 }], doneCount: 1, waitingCount: 1 });
 });
 
+test('a strong page that is forgotten turns weak, and comes back next day ahead of a backlog', () => {
+  const strong = { page: 9, dueDay: 100, revisedDay: 70, stability: 200, difficulty: 2 };
+  const forgotten = graded(strong, 'again', 100);
+  expect(strengthOf(forgotten, 100)).toBe('weak');
+  expect(dailyList([memorised(1, 50), memorised(2, 50), forgotten], 101, 2).due).toMatchObject([
+    { page: 1 },
+    { page: 9 },
+  ]);
+});
+
 test('the map holds each page once, in order', () => {
   expect(PAGES_BY_JUZ.flat()).toEqual(Array.from({ length: 604 }, (_, index) => index + 1));
 });

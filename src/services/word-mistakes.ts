@@ -1,6 +1,9 @@
 import { atom } from 'jotai';
 import { wordKey } from '@/domain/hifz/hiding';
 import type { WordRef } from '@/domain/mushaf/layout';
+import type { AyahId } from '@/domain/quran/ayah';
+import type { PageNumber } from '@/domain/quran/page-number';
+import { pageOf } from '@/domain/quran/pages';
 import { storedTable } from './db/stored-table';
 import { wordMistakesTable } from './db/tables/word-mistakes';
 
@@ -8,6 +11,11 @@ const table = storedTable(wordMistakesTable);
 
 /** By `wordKey`. */
 export const mistakesAtom = atom((get): ReadonlySet<string> => new Set(get(table.rowsAtom)?.map(({ id }) => id)));
+
+/** The page of each mistake. */
+export const mistakePagesAtom = atom(
+  (get): readonly PageNumber[] => get(table.rowsAtom)?.map(({ ayahId }) => pageOf(ayahId as AyahId)) ?? [],
+);
 
 export async function toggleMistake(word: WordRef): Promise<void> {
   const id = wordKey(word);

@@ -10,11 +10,12 @@ import Play from 'lucide-react-native/icons/play';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Share from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { bookmarkId } from '@/domain/bookmark';
 import { wordKey } from '@/domain/hifz/hiding';
 import { ayahKey, ayahRef, type AyahId } from '@/domain/quran/ayah';
 import { groupOf } from '@/domain/quran/translations';
-import { wordsOf } from '@/domain/quran/words';
+import { QuranText } from '@/parts/quran-text';
 import { bookmarkIdsAtom, toggleBookmark } from '@/services/bookmarks';
 import { useCached } from '@/services/lazy-cache';
 import { useLocale } from '@/services/locale';
@@ -78,11 +79,13 @@ export function AyahMenu({
         title={t`Drill from here`}
         onPress={closing(() => router.push(`/drill?from=${ayahKey(ayah)}`))}
       />
-      {!!word && !!text && (
+      {!!word && (
         <Row
           icon={Flag}
           title={isMistake ? t`Clear the mistake mark` : t`Mark word as a mistake`}
-          trailing={<Text tone="muted">{formatDigits(`${word}/${wordsOf(text).length}`)}</Text>}
+          trailing={
+            <QuranText ayah={ayah} fromWord={word} toWord={word} size={20} align="center" style={styles.word} />
+          }
           onPress={closing(() => toggleMistake({ ayah, word }))}
         />
       )}
@@ -97,3 +100,5 @@ export function AyahMenu({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ word: { width: 112 } });

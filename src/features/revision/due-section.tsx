@@ -4,15 +4,13 @@ import { useAtom } from 'jotai';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactNode } from 'react';
 import { dayName } from '@/services/device-day';
-import { pageName } from '@/services/quran-names';
 import { MOST_REVISION_CAP, revisionCapAtom } from '@/services/revision';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/row';
 import { Section } from '@/ui/section';
 import { Stepper } from '@/ui/stepper';
-import { PageCell } from './strength-map';
+import { PageRow } from './page-row';
 import { revisePage, type RevisionToday } from './use-revision';
-import { STRENGTH_NAMES, surahNamesOn } from './wording';
 
 const PAGES_SHOWN_AT_FIRST = 4;
 
@@ -43,13 +41,12 @@ export function DueSection({ due, doneCount, waitingCount, revisions, strengths,
           />
         )}
         {shown.map(({ page }) => (
-          <Row
+          <PageRow
             key={page}
             testID={`due-page-${page}`}
             chevron
-            leading={<PageCell strength={strengths.get(page)!} size={12} />}
-            title={pageName(page)}
-            subtitle={`${t(STRENGTH_NAMES[strengths.get(page)!])} · ${surahNamesOn(page)}`}
+            page={page}
+            strength={strengths.get(page)!}
             onPress={() => revisePage(page)}
           />
         ))}

@@ -7,11 +7,9 @@ import type { PageNumber } from '@/domain/quran/page-number';
 import { juzName, pageName } from '@/services/quran-names';
 import { markMemorised, unmarkMemorised } from '@/services/revision';
 import { IconButton } from '@/ui/icon-button';
-import { Row } from '@/ui/row';
 import { Sheet } from '@/ui/sheet';
-import { PageCell } from './strength-map';
+import { PageRow } from './page-row';
 import { revisePage, type Strengths } from './use-revision';
-import { STRENGTH_NAMES, surahNamesOn } from './wording';
 
 type Props = Readonly<{ juz: number; strengths: Strengths; onClose: () => void }>;
 
@@ -25,17 +23,12 @@ export function JuzSheet({ juz, strengths, onClose }: Props): ReactNode {
   return (
     <Sheet title={juzName(juz)} padded={false} onClose={onClose}>
       {PAGES_BY_JUZ[juz - 1]!.map((page) => {
-        const [name, strength, isMarked] = [
-          pageName(page),
-          strengths.get(page) ?? ('none' as const),
-          strengths.has(page),
-        ];
+        const [name, isMarked] = [pageName(page), strengths.has(page)];
         return (
-          <Row
+          <PageRow
             key={page}
-            leading={<PageCell strength={strength} size={12} />}
-            title={name}
-            subtitle={`${t(STRENGTH_NAMES[strength])} · ${surahNamesOn(page)}`}
+            page={page}
+            strength={strengths.get(page) ?? 'none'}
             onPress={() => revise(page)}
             actions={
               <IconButton

@@ -8,16 +8,15 @@ import { pageRange, pagesOf } from '@/domain/quran/pages';
 import type { AyahRange } from '@/domain/quran/ayah';
 import { SURAHS } from '@/domain/quran/surah';
 import { useLocale } from '@/services/locale';
-import { juzName, surahName } from '@/services/quran-names';
 import { markMemorised, unmarkMemorised } from '@/services/revision';
 import { Button } from '@/ui/button';
 import { ButtonRow } from '@/ui/button-row';
 import { Card } from '@/ui/card';
 import { Choice } from '@/ui/choice';
-import { ChoiceRow } from '@/ui/choice-row';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
+import { RangeEndRow } from './range-end-row';
 import type { Strengths } from './use-revision';
 
 type Unit = 'surah' | 'juz' | 'page';
@@ -39,18 +38,18 @@ type EndProps = Readonly<{ unit: Unit; label: string; value: string; onChange: (
 /** One end of the range: typed for a page, and picked for a surah or juz. */
 function RangeEnd({ unit, label, value, onChange }: EndProps): ReactNode {
   const { t } = useLingui();
-  const { formatDigits } = useLocale();
   if (unit === 'page') {
     const error = value && !numberIn(value, unit) ? t`The mushaf has pages 1 to 604.` : undefined;
     return <TextField label={label} inputMode="numeric" value={value} onChangeText={onChange} error={error} />;
   }
-  const options = Array.from({ length: COUNT_OF[unit] }, (_, index) => ({
-    value: String(index + 1),
-    label: unit === 'juz' ? juzName(index + 1) : `${formatDigits(index + 1)}. ${surahName(SURAHS[index]!.number)}`,
-  }));
   return (
     <Card padded={false}>
-      <ChoiceRow label={label} options={options} value={value} onChange={onChange} />
+      <RangeEndRow
+        unit={unit}
+        label={label}
+        value={numberIn(value, unit)}
+        onChange={(number) => onChange(String(number))}
+      />
     </Card>
   );
 }

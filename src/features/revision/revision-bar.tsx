@@ -54,19 +54,25 @@ export function RevisionBar({ onSheet, jumpTo, hideAgain }: Props): ReactNode {
 
   return (
     <View style={styles.bar}>
-      <Text testID="revision-bar" variant="caption" tone="muted" align="center" aria-live="polite">
-        {current ? t`How was page ${page}?` : left}
-      </Text>
-      <View style={styles.buttons}>
-        {lastGraded && (
-          <IconButton
-            icon={Undo}
-            mirrored
-            tone="muted"
-            label={t`Undo the last grade`}
-            onPress={() => void undo(lastGraded)}
-          />
+      <View style={styles.line}>
+        <Text testID="revision-bar" variant="caption" aria-live="polite">
+          {current ? t`How was page ${page}?` : left}
+        </Text>
+        {current && due.length > 0 && (
+          <Text variant="caption" tone="muted">
+            {left}
+          </Text>
         )}
+      </View>
+      <View style={styles.buttons}>
+        <IconButton
+          icon={Undo}
+          mirrored
+          tone="muted"
+          label={t`Undo the last grade`}
+          disabled={!lastGraded}
+          onPress={() => void undo(lastGraded!)}
+        />
         {current &&
           GRADES.map((given) => (
             <Button
@@ -95,6 +101,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     gap: space.xs,
   },
+  line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', paddingHorizontal: space.xs },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
   button: { flexGrow: 1, paddingHorizontal: space.xs },
 });

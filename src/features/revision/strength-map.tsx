@@ -2,27 +2,14 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PAGES_BY_JUZ } from '@/domain/hifz/pages-by-juz';
-import { STRENGTHS, type Strength } from '@/domain/hifz/revision';
+import { STRENGTHS } from '@/domain/hifz/revision';
 import { useLocale } from '@/services/locale';
 import { Text } from '@/ui/text';
-import { radius, space, useTheme } from '@/ui/theme';
+import { radius, space } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
+import { StrengthMark } from './strength-mark';
 import type { Strengths } from './use-revision';
 import { STRENGTH_NAMES } from './wording';
-
-/** Strength shows as depth of one colour, so that it does not rest on telling hues apart. */
-const OPACITY = { weak: 0.3, fair: 0.62, strong: 1 } as const;
-
-export function PageCell({ strength, size }: Readonly<{ strength: Strength | 'none'; size: number }>): ReactNode {
-  const { colors } = useTheme();
-  const fill =
-    strength === 'none'
-      ? { backgroundColor: colors.sunken }
-      : strength === 'new'
-        ? { borderWidth: 1, borderColor: colors.accent }
-        : { backgroundColor: colors.accent, opacity: OPACITY[strength] };
-  return <View style={[{ width: size, height: size, borderRadius: size / 5 }, fill]} />;
-}
 
 const CELL = 8;
 const CELL_GAP = 1.5;
@@ -57,7 +44,7 @@ export function StrengthMap({ strengths, onOpen }: Props): ReactNode {
               </Text>
               <View style={styles.cells}>
                 {pages.map((page) => (
-                  <PageCell key={page} strength={strengths.get(page) ?? 'none'} size={CELL} />
+                  <StrengthMark key={page} strength={strengths.get(page) ?? 'none'} width={CELL} />
                 ))}
               </View>
             </Touchable>
@@ -67,7 +54,7 @@ export function StrengthMap({ strengths, onOpen }: Props): ReactNode {
       <View style={styles.legend}>
         {(['none', ...STRENGTHS] as const).map((strength) => (
           <View key={strength} style={styles.key}>
-            <PageCell strength={strength} size={12} />
+            <StrengthMark strength={strength} width={12} />
             <Text variant="caption" tone="muted">
               {t(STRENGTH_NAMES[strength])}
             </Text>

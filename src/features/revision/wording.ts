@@ -1,9 +1,6 @@
 import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import type { Grade, Strength } from '@/domain/hifz/revision';
-import type { PageNumber } from '@/domain/quran/page-number';
-import { surahsOnPage } from '@/domain/quran/pages';
-import { surahName } from '@/services/quran-names';
 
 export const GRADE_NAMES: Readonly<Record<Grade, MessageDescriptor>> = {
   again: msg`Forgot`,
@@ -19,5 +16,3 @@ export const STRENGTH_NAMES: Readonly<Record<Strength | 'none', MessageDescripto
   fair: msg`Fair`,
   strong: msg`Strong`,
 };
-
-export const surahNamesOn = (page: PageNumber): string => surahsOnPage(page).map(surahName).join(' · ');

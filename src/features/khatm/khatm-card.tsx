@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react';
+import { router } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import type { ReactNode } from 'react';
@@ -11,7 +12,7 @@ import { Card } from '@/ui/card';
 import { ProgressBar } from '@/ui/progress-bar';
 import { Row } from '@/ui/row';
 import { space } from '@/ui/theme';
-import { openPlan } from './open-plan';
+import { planLink } from './plan-link';
 import { planName, progressLine, todayLine } from './wording';
 
 function PlanCard({ plan }: Readonly<{ plan: KhatmPlan }>): ReactNode {
@@ -25,7 +26,7 @@ function PlanCard({ plan }: Readonly<{ plan: KhatmPlan }>): ReactNode {
         icon={CalendarCheck}
         title={planName(plan)}
         subtitle={todayLine(plan, today)}
-        onPress={() => openPlan(plan)}
+        onPress={() => router.push(planLink(plan))}
       />
       <View style={styles.progress}>
         <ProgressBar label={progressLine(plan)} progress={plan.pagesRead / PAGE_COUNT} />

@@ -1,10 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { reinstallApp, restartApp, settle } from '@test/render-app';
-
-async function press(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await settle();
-}
+import { press, reinstallApp, restartApp, settle } from '@test/render-app';
 
 async function startPlan(pace, page) {
   await reinstallApp('/khatm');
@@ -25,6 +20,31 @@ test('a plan keeps its own place through a kill, and leaves Continue alone', asy
   expect(screen.getByTestId('continue-reading')).toHaveTextContent(/Start reading/);
   fireEvent.press(screen.getByTestId('khatm-today'));
   expect(await screen.findByTestId('mushaf-page-51')).toBeOnTheScreen();
+});
+
+test('away from the plan’s place, the reader leads back to it, but not while a turn is being counted', async () => {
+  await startPlan('2', '50');
+  expect(screen.getByText('Today: pages 50–51')).toBeOnTheScreen();
+  await press('Read from page 50');
+  fireEvent.press(await screen.findByRole('button', { name: 'Next page' }));
+  expect(screen.queryByText(/^Back to page/)).toBeNull();
+  await settle();
+  await press('Previous page');
+  await press('Previous page');
+  await press('Back to page 51');
+  expect(await screen.findByTestId('mushaf-page-51')).toBeOnTheScreen();
+});
+
+test('a plan counts its days down, and offers a new last day once that has passed', async () => {
+  await reinstallApp('/khatm');
+  await press('New plan');
+  await press('Start the plan');
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 40 * 86_400_000);
+  await restartApp('/khatm');
+  await press('Choose a new last day');
+  await press('Save');
+  expect(screen.getByText('30 days left')).toBeOnTheScreen();
+  clock.mockRestore();
 });
 
 test('a pace of nought is refused with its reason', async () => {

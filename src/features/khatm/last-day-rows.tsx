@@ -4,6 +4,7 @@ import { daysOfMonths, gregorianDate, type Day } from '@/domain/prayer/day';
 import { dayName } from '@/services/device-day';
 import { hijriText } from '@/services/prayer/hijri';
 import { ChoiceRow } from '@/ui/choice-row';
+import { Section } from '@/ui/section';
 
 const MONTHS_AHEAD = 25;
 
@@ -18,7 +19,7 @@ export function LastDayRows({ today, value, onChange }: Props): ReactNode {
     onChange(Math.max(today, Math.min(first + value - days[0]!, daysOfMonths(first).at(-1)!)));
   }
   return (
-    <>
+    <Section title={t`Last day`}>
       <ChoiceRow
         label={t`Month`}
         options={months.map((day) => ({ value: day, label: dayName(day, { month: 'long', year: 'numeric' }) }))}
@@ -37,6 +38,6 @@ export function LastDayRows({ today, value, onChange }: Props): ReactNode {
         value={value}
         onChange={onChange}
       />
-    </>
+    </Section>
   );
 }

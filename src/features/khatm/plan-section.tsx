@@ -1,4 +1,6 @@
+import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
@@ -14,7 +16,7 @@ import { IconButton } from '@/ui/icon-button';
 import { ProgressBar } from '@/ui/progress-bar';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
-import { openPlan } from './open-plan';
+import { planLink } from './plan-link';
 import { planName, progressLine, todayLine } from './wording';
 
 type Props = Readonly<{ plan: KhatmPlan; today: Day; onEdit: () => void }>;
@@ -24,7 +26,11 @@ export function PlanSection({ plan, today, onEdit }: Props): ReactNode {
   const { formatDigits } = useLocale();
   const standing = standingOf(plan, today);
   const underWay = standing.kind === 'under-way' ? standing : undefined;
-  const [name, page, date] = [planName(plan), formatDigits(nextPage(plan)), underWay && dayName(underWay.finishDay)];
+  const [name, page] = [planName(plan), formatDigits(nextPage(plan))];
+  function outlook(finishDay: Day): string {
+    const [date, days] = [dayName(finishDay), finishDay - today + 1];
+    return plan.lastDay === null ? t`Finishing on ${date}` : plural(days, { one: '# day left', other: '# days left' });
+  }
   return (
     <Section padded title={name}>
       <Text variant="heading">{todayLine(plan, today)}</Text>
@@ -34,12 +40,17 @@ export function PlanSection({ plan, today, onEdit }: Props): ReactNode {
           <Text variant="caption" tone="muted">
             {progressLine(plan)}
           </Text>
-          {date && <Text variant="caption" tone="muted">{t`Finishing on ${date}`}</Text>}
+          {underWay && (
+            <Text variant="caption" tone="muted">
+              {outlook(underWay.finishDay)}
+            </Text>
+          )}
         </View>
         {isUnfinished(plan) && <IconButton icon={Pencil} tone="muted" label={t`Change ${name}`} onPress={onEdit} />}
         <IconButton icon={Trash} tone="muted" label={t`Delete ${name}`} onPress={() => void deletePlan(plan)} />
       </View>
-      {isUnfinished(plan) && <Button label={t`Read from page ${page}`} onPress={() => openPlan(plan)} />}
+      {isUnfinished(plan) && <Button label={t`Read from page ${page}`} onPress={() => router.push(planLink(plan))} />}
+      {standing.kind === 'overdue' && <Button kind="secondary" label={t`Choose a new last day`} onPress={onEdit} />}
       {!!underWay?.portion.pagesLeft && (
         <Button
           kind="plain"

@@ -10,7 +10,6 @@ import { addPlan, editPlan, type KhatmPlan } from '@/services/khatm';
 import { useLocale } from '@/services/locale';
 import { comingRamadan } from '@/services/prayer/hijri';
 import { Button } from '@/ui/button';
-import { Card } from '@/ui/card';
 import { Choice } from '@/ui/choice';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
@@ -77,11 +76,7 @@ export function PlanSheet({ plan, today, now, onClose }: Props): ReactNode {
   return (
     <Sheet title={plan ? t`Change the plan` : t`New plan`} onClose={onClose}>
       <Choice<Kind> layout="chips" label={t`Goal`} options={options} value={kind} onChange={setKind} />
-      {kind === 'date' && (
-        <Card padded={false}>
-          <LastDayRows today={today} value={lastDay} onChange={setLastDay} />
-        </Card>
-      )}
+      {kind === 'date' && <LastDayRows today={today} value={lastDay} onChange={setLastDay} />}
       {kind === 'pace' && (
         <TextField
           label={t`Pages each day`}

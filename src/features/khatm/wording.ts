@@ -20,6 +20,7 @@ export function todayLine(khatm: Khatm, today: Day): string {
     const [first, last] = [formatDigits(standing.portion.first), formatDigits(standing.portion.last)];
     if (pagesLeft === 0) return t`Today’s portion is done`;
     if (first === last) return t`Today: page ${first}`;
+    if (khatm.pagesRead < standing.portion.first) return t`Today: pages ${first}–${last}`;
     return t`Today: pages ${first}–${last}, ${plural(pagesLeft, { one: '# page left', other: '# pages left' })}`;
   }
   if (standing.kind === 'overdue') return t`The last day has passed. Choose a new one, or read on.`;

@@ -1,10 +1,9 @@
-import { router } from 'expo-router';
 import { nextPage } from '@/domain/khatm';
 import { readingLink } from '@/domain/quran/links';
 import { pageRange } from '@/domain/quran/pages';
 import type { KhatmPlan } from '@/services/khatm';
 
 /** Opens the reader at the plan's own place. */
-export function openPlan(plan: KhatmPlan): void {
-  router.push(readingLink(pageRange(nextPage(plan)).first, { for: 'khatm', plan: plan.id }));
+export function planLink(plan: KhatmPlan): string {
+  return readingLink(pageRange(nextPage(plan)).first, { for: 'khatm', plan: plan.id });
 }

@@ -1,7 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { useAtomValue } from 'jotai';
 import Download from 'lucide-react-native/icons/download';
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { findRecording } from '@/domain/audio/catalogue';
@@ -11,7 +10,6 @@ import { catalogueAtom } from '@/services/audio/catalogue';
 import { formatSize } from '@/services/audio/download-wording';
 import { cancelDownloads } from '@/services/audio/downloads';
 import { Button } from '@/ui/button';
-import { IconButton } from '@/ui/icon-button';
 import { ProgressBar } from '@/ui/progress-bar';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
@@ -41,7 +39,12 @@ export function DownloadButton({ reciterId, surahId }: Props): ReactNode {
         </View>
       )}
       {file && isPending(file) && (
-        <IconButton icon={X} label={t`Cancel the download`} onPress={() => cancelDownloads([file])} />
+        <Button
+          kind="plain"
+          label={t`Cancel`}
+          aria-label={t`Cancel the download`}
+          onPress={() => cancelDownloads([file])}
+        />
       )}
       {isOffered && (
         <Button

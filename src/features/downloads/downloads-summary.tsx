@@ -2,6 +2,7 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { useAtomValue } from 'jotai';
 import Download from 'lucide-react-native/icons/download';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ListedReciter } from '@/domain/audio/catalogue';
@@ -14,6 +15,7 @@ import { formatSize } from '@/services/audio/download-wording';
 import { allowMobileData, cancelDownloads, filesToDownload } from '@/services/audio/downloads';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
+import { IconButton } from '@/ui/icon-button';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 import { DeleteDialog } from './delete-dialog';
@@ -37,40 +39,47 @@ export function DownloadsSummary({ reciter, request }: Props): ReactNode {
 
   return (
     <Card style={styles.card}>
-      <View aria-live="polite">
-        <Text variant="label">{plural(count, { one: '# surah downloaded', other: '# surahs downloaded' })}</Text>
-        <Text tone="muted">{t`Storage used: ${used}`}</Text>
-        {listed < SURAHS.length && (
-          <Text tone="muted">
-            {plural(listed, {
-              one: 'The server has # of the 114 surahs.',
-              other: 'The server has # of the 114 surahs.',
-            })}
-          </Text>
-        )}
+      <View style={styles.top}>
+        <View aria-live="polite" style={styles.facts}>
+          <Text variant="label">{plural(count, { one: '# surah downloaded', other: '# surahs downloaded' })}</Text>
+          <Text variant="caption" tone="muted">{t`Storage used: ${used}`}</Text>
+          {listed < SURAHS.length && (
+            <Text variant="caption" tone="muted">
+              {plural(listed, {
+                one: 'The server has # of the 114 surahs.',
+                other: 'The server has # of the 114 surahs.',
+              })}
+            </Text>
+          )}
+        </View>
+        {count > 1 && <IconButton icon={Trash} tone="muted" label={t`Delete all`} onPress={() => setOpen('delete')} />}
       </View>
-      <View style={styles.buttons}>
-        {missingBytes > 0 && (
-          <Button
-            icon={Download}
-            label={t`Download all (${size})`}
-            style={styles.grow}
-            onPress={() => request(ALL_SURAHS)}
-          />
-        )}
-        {missingBytes > 0 && (
-          <Button kind="secondary" label={t`By juz`} style={styles.grow} onPress={() => setOpen('juz')} />
-        )}
-        {waiting.length > 0 && (
-          <Button label={t`Use mobile data`} style={styles.grow} onPress={() => allowMobileData(waiting)} />
-        )}
-        {pending.length > 0 && (
-          <Button kind="secondary" label={t`Cancel all`} style={styles.grow} onPress={() => cancelDownloads(pending)} />
-        )}
-        {count > 1 && (
-          <Button kind="danger" label={t`Delete all`} style={styles.grow} onPress={() => setOpen('delete')} />
-        )}
-      </View>
+      {(missingBytes > 0 || pending.length > 0) && (
+        <View style={styles.buttons}>
+          {missingBytes > 0 && (
+            <Button
+              icon={Download}
+              label={t`Download all (${size})`}
+              style={styles.grow}
+              onPress={() => request(ALL_SURAHS)}
+            />
+          )}
+          {missingBytes > 0 && (
+            <Button kind="secondary" label={t`By juz`} style={styles.grow} onPress={() => setOpen('juz')} />
+          )}
+          {waiting.length > 0 && (
+            <Button label={t`Use mobile data`} style={styles.grow} onPress={() => allowMobileData(waiting)} />
+          )}
+          {pending.length > 0 && (
+            <Button
+              kind="secondary"
+              label={t`Cancel all`}
+              style={styles.grow}
+              onPress={() => cancelDownloads(pending)}
+            />
+          )}
+        </View>
+      )}
       {open === 'juz' && <JuzSheet reciterId={reciter.id} request={request} onClose={close} />}
       {open === 'delete' && (
         <DeleteDialog title={t`Delete all of this reciter’s surahs?`} files={downloaded} onClose={close} />
@@ -81,6 +90,8 @@ export function DownloadsSummary({ reciter, request }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   card: { marginHorizontal: space.lg, marginBottom: space.lg },
+  top: { flexDirection: 'row', alignItems: 'center' },
+  facts: { flex: 1 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   grow: { flexGrow: 1 },
 });

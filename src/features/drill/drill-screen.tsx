@@ -7,8 +7,9 @@ import { MOST_REPEATS, type Drill } from '@/domain/audio/drill';
 import { ayahKey, FIRST_AYAH, parseAyahKey } from '@/domain/quran/ayah';
 import { pageOf, pageRange } from '@/domain/quran/pages';
 import { beginDrill, LastDrillRow } from '@/parts/last-drill-row';
+import { useLocale } from '@/services/locale';
 import { lastDrillAtom } from '@/services/player/settings';
-import { readingPlaceAtom } from '@/services/reading-place';
+import { lessonPlaceAtom, readingPlaceAtom } from '@/services/reading-place';
 import { Button } from '@/ui/button';
 import { Choice } from '@/ui/choice';
 import { Screen } from '@/ui/screen';
@@ -23,10 +24,15 @@ const USUAL: Manner = { repeats: 3, rounds: 1, pauseFactor: 0, buildsUp: false }
 
 export function DrillScreen({ from, to }: Readonly<{ from?: string; to?: string }>): ReactNode {
   const { t } = useLingui();
-  const [lastDrill, place] = [useAtomValue(lastDrillAtom), useAtomValue(readingPlaceAtom)];
+  const { formatDigits } = useLocale();
+  const lastDrill = useAtomValue(lastDrillAtom);
+  const [lesson, reading] = [useAtomValue(lessonPlaceAtom), useAtomValue(readingPlaceAtom)];
   const [typed, setTyped] = useState(() => {
-    const first = parseAyahKey(from ?? '') ?? place ?? FIRST_AYAH;
-    return { from: from ?? ayahKey(first), to: to ?? ayahKey(pageRange(pageOf(first)).last) };
+    const first = parseAyahKey(from ?? '') ?? lesson ?? reading ?? FIRST_AYAH;
+    return {
+      from: formatDigits(from ?? ayahKey(first)),
+      to: formatDigits(to ?? ayahKey(pageRange(pageOf(first)).last)),
+    };
   });
   const [manner, setManner] = useState<Manner>(lastDrill ?? USUAL);
   const change = (part: Partial<Manner>): void => setManner({ ...manner, ...part });

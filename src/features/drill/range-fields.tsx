@@ -36,7 +36,7 @@ export function RangeFields({
   typed,
   onChange,
 }: Readonly<{ typed: TypedRange; onChange: (typed: TypedRange) => void }>): ReactNode {
-  useLocale();
+  const { formatDigits } = useLocale();
   const ends = readRange(typed);
   const start = ends.from.ayah;
   const shortcuts: [string, AyahRange][] = start
@@ -70,7 +70,7 @@ export function RangeFields({
             key={label}
             label={label}
             selected={ends.range?.first === first && ends.range.last === last}
-            onPress={() => onChange({ from: ayahKey(first), to: ayahKey(last) })}
+            onPress={() => onChange({ from: formatDigits(ayahKey(first)), to: formatDigits(ayahKey(last)) })}
           />
         ))}
       </View>

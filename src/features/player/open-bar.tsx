@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { useAtomValue } from 'jotai';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Repeat from 'lucide-react-native/icons/repeat';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
@@ -49,13 +50,16 @@ function Bar({ track }: Readonly<{ track: Track }>): ReactNode {
         <PlayerProblem track={track} />
         <View style={styles.rows}>
           <View style={styles.naming}>
-            <Touchable accessibilityHint={t`Opens the full player`} onPress={() => setFull(true)} style={styles.titles}>
-              <Text variant="label" maxFontSizeMultiplier={1.3}>
-                {title}
-              </Text>
-              <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.3}>
-                {subtitle}
-              </Text>
+            <Touchable accessibilityHint={t`Opens the full player`} onPress={() => setFull(true)} style={styles.opener}>
+              <Icon icon={ChevronUp} size={18} tone="muted" />
+              <View style={styles.titles}>
+                <Text variant="label" maxFontSizeMultiplier={1.3}>
+                  {title}
+                </Text>
+                <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.3}>
+                  {subtitle}
+                </Text>
+              </View>
             </Touchable>
             <IconButton icon={X} tone="muted" label={t`Close the player`} onPress={stop} />
           </View>
@@ -86,7 +90,8 @@ const styles = StyleSheet.create({
   column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
   rows: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingBottom: space.xs },
   naming: { flexDirection: 'row', alignItems: 'center', flexGrow: 9, flexShrink: 1, flexBasis: 260 },
-  titles: { flex: 1, justifyContent: 'center', paddingStart: space.lg },
+  opener: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingStart: space.md },
+  titles: { flex: 1 },
   controls: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-evenly', flexGrow: 1, flexBasis: 260 },
   cycle: { minWidth: 52, alignItems: 'center', justifyContent: 'center' },
 });

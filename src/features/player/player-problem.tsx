@@ -23,9 +23,9 @@ function Remedy({ track }: Readonly<{ track: Track }>): ReactNode {
 }
 
 /** A download answers the one that asks for it. */
-const openProblemAtom = atom((get) => {
-  return get(problemAtom) === 'offline' && get(isTrackDownloadedAtom) ? undefined : get(problemAtom);
-});
+const openProblemAtom = atom((get) =>
+  get(problemAtom) === 'offline' && get(isTrackDownloadedAtom) ? undefined : get(problemAtom),
+);
 
 export function ProblemText({ style }: Readonly<{ style?: TextStyle }>): ReactNode {
   const { t } = useLingui();

@@ -21,6 +21,9 @@ export function useTrackText(track: Track): { title: string; subtitle: string } 
     track.drill.round,
     drill.rounds ?? '∞',
   ].map(formatDigits);
-  const standing = t`Repeat ${repeat} of ${repeats} · Round ${round} of ${rounds}`;
+  const standing =
+    drill.rounds === 1
+      ? t`Repeat ${repeat} of ${repeats}`
+      : t`Repeat ${repeat} of ${repeats} · Round ${round} of ${rounds}`;
   return { title: track.step.part === 'echo' ? t`Your turn: ${title}` : title, subtitle: standing };
 }

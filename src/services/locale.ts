@@ -9,6 +9,7 @@ import {
   type Direction,
   type InterfaceLanguage,
 } from '@/domain/language';
+import { remembered } from '@/domain/remembered';
 import { storedValue } from './db/stored-value';
 import { store } from './store';
 
@@ -37,23 +38,15 @@ export const languageAtom = atom((get): InterfaceLanguage => {
   return choice === 'system' ? interfaceLanguageFor(deviceLocale.languages()) : choice;
 });
 
-/** Making an `Intl` formatter costs far more than using one. */
-function remembered<Options, Format>(make: (options: Options) => Format): (options: Options) => Format {
-  const made = new Map<string, Format>();
-  return (options) => {
-    const key = JSON.stringify(options);
-    const format = made.get(key) ?? make(options);
-    made.set(key, format);
-    return format;
-  };
-}
-
 function localeFor(language: InterfaceLanguage): Locale {
   // Arabic takes Egypt's conventions: Saudi Arabia's would turn every date into a Hijri one.
   const regional = deviceLocale.tags().find((tag) => tag.startsWith(`${language}-`));
   const tag = language === 'ar' ? 'ar-EG' : (regional ?? language);
   const numbers = remembered((options: Intl.NumberFormatOptions) => new Intl.NumberFormat(tag, options));
-  const dates = remembered((options: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(tag, options));
+  // Hermes on iOS otherwise takes the region's calendar.
+  const dates = remembered(
+    (options: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(tag, { calendar: 'gregory', ...options }),
+  );
   // Hermes on iOS ignores `numberingSystem`, so the digits are set here.
   const formatDigits = (value: string | number): string =>
     language === 'ar' ? toArabicDigits(value) : toWesternDigits(String(value));

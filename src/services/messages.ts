@@ -5,10 +5,11 @@ import { atom } from 'jotai';
 import { bundledFile } from '@/device/bundled-file';
 import '@/device/plural-rules';
 import type { InterfaceLanguage } from '@/domain/language';
+import { remembered } from '@/domain/remembered';
 import { currentLocale, languageAtom } from './locale';
 import { store } from './store';
 
-i18n.setMessagesCompiler(compileMessage).loadAndActivate({ locale: 'en', messages: {} });
+i18n.setMessagesCompiler(remembered(compileMessage)).loadAndActivate({ locale: 'en', messages: {} });
 
 /** The language whose messages are in use. It lags the chosen one while those load. */
 export const spokenLanguageAtom = atom<InterfaceLanguage>('en');

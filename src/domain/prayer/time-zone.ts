@@ -1,13 +1,11 @@
+import { remembered } from '../remembered';
 import { DAY_MS, HOUR_MS, MINUTE_MS, type Day } from './day';
 
-const formats = new Map<string, Intl.DateTimeFormat>();
+const NUMERIC = { year: 'numeric', month: 'numeric', day: 'numeric', hour: 'numeric', minute: 'numeric' } as const;
 
-function formatIn(timeZone: string): Intl.DateTimeFormat {
-  const numeric = { year: 'numeric', month: 'numeric', day: 'numeric', hour: 'numeric', minute: 'numeric' } as const;
-  const format = formats.get(timeZone) ?? new Intl.DateTimeFormat('en-US', { ...numeric, hourCycle: 'h23', timeZone });
-  formats.set(timeZone, format);
-  return format;
-}
+const formatIn = remembered(
+  (timeZone: string) => new Intl.DateTimeFormat('en-US', { ...NUMERIC, hourCycle: 'h23', timeZone }),
+);
 
 /** How far the zone's clocks are ahead of UTC. Reads the text, since `formatToParts` is unreliable on Hermes. */
 export function zoneOffsetMs(instant: number, timeZone: string): number {
@@ -42,6 +40,9 @@ const OLDER_NAMES: Readonly<Record<string, string>> = {
   'America/Ciudad_Juarez': 'America/Denver',
   'America/Nuuk': 'America/Godthab',
   'America/Coyhaique': 'America/Punta_Arenas',
+  'Asia/Kolkata': 'Asia/Calcutta',
+  'Asia/Kathmandu': 'Asia/Katmandu',
+  'Asia/Ho_Chi_Minh': 'Asia/Saigon',
   'Asia/Yangon': 'Asia/Rangoon',
   'Asia/Qostanay': 'Asia/Almaty',
   'Pacific/Kanton': 'Pacific/Enderbury',

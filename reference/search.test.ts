@@ -1,9 +1,9 @@
-import { readFileSync } from 'node:fs';
 import { ayahKey } from '@/domain/quran/ayah';
 import { quranSearch } from '@/domain/search/quran-search';
+import { index } from '../test/search-assets';
 import { readReference } from './reference-data';
 
-const search = quranSearch(JSON.parse(readFileSync('assets/content/search/quran.dat', 'utf8')));
+const search = quranSearch(index);
 const cases = readReference('samples/search-cases.json');
 
 test('each search case finds all that it must, and nothing that it may not', () => {

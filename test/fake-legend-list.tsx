@@ -10,6 +10,7 @@ export function LegendList({ ref, data, renderItem, keyExtractor, initialScrollI
   const first = data.length <= WINDOW ? 0 : wanted;
   useImperativeHandle(ref, () => ({
     scrollToIndex: async ({ index }) => setFirst(index),
+    getState: () => ({ sizeAtIndex: () => undefined }),
     scrollToOffset: async () => setFirst(0),
   }));
   return (

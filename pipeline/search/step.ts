@@ -6,7 +6,8 @@ import { quranIndex } from './quran-index';
 export const step: Step = {
   build: (output) => {
     const index = quranIndex();
-    output.asset('quran.dat', JSON.stringify(index));
+    // A file for each part, since one file of them all takes too long to parse in one go.
+    for (const [name, part] of Object.entries(index)) output.asset(`${name}.dat`, JSON.stringify(part));
     const openings = JUZ_NAMES.map(({ surah, ayah, words }) => {
       const id = toAyahId(surah, ayah)!;
       const count = index.alignments[id]?.indexOf(words) ?? words;

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { MINUTE_MS } from '@/domain/prayer/day';
 
@@ -11,7 +11,7 @@ export function useMinute(): number {
     let timer: ReturnType<typeof setTimeout> | undefined;
     function tick(): void {
       clearTimeout(timer);
-      setMinute(thisMinute());
+      startTransition(() => setMinute(thisMinute()));
       timer = setTimeout(tick, MINUTE_MS - (Date.now() % MINUTE_MS));
     }
     tick();

@@ -1,20 +1,31 @@
 import { LegendList, type LegendListProps, type LegendListRef } from '@legendapp/list/react-native';
-import type { ReactNode, Ref } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { InTurn } from './in-turn';
 import { COLUMN_WIDTH, space } from './theme';
 
 export type ListRef = LegendListRef;
 
+type Props<Item> = LegendListProps<Item> &
+  Required<Pick<LegendListProps<Item>, 'renderItem' | 'estimatedItemSize'>> & { ref?: Ref<ListRef> };
+
 /** A virtualised list in the readable column, for a `Screen` with `scroll={false}`. */
-export function List<Item>(props: LegendListProps<Item> & { ref?: Ref<ListRef> }): ReactNode {
+export function List<Item>({ ref, renderItem, ...props }: Props<Item>): ReactNode {
+  const list = useRef<ListRef>(null);
+  useImperativeHandle(ref, () => list.current!, []);
   const margin = Math.max(0, (useWindowDimensions().width - COLUMN_WIDTH) / 2);
   const column = { paddingLeft: margin, paddingRight: margin, paddingBottom: space.xl };
+  const heightOf = (index: number): number => list.current?.getState().sizeAtIndex(index) ?? props.estimatedItemSize;
   return (
     <LegendList
+      ref={list}
       recycleItems={false}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       {...props}
+      renderItem={(row) => (
+        <InTurn meanwhile={() => <View style={{ height: heightOf(row.index) }} />}>{renderItem(row)}</InTurn>
+      )}
       style={StyleSheet.flatten([styles.list, props.style])}
       contentContainerStyle={StyleSheet.flatten([column, props.contentContainerStyle])}
     />

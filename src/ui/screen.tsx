@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BackButton } from './back-button';
+import { EachInTurn, InTurn } from './in-turn';
 import { Text } from './text';
 import { COLUMN_WIDTH, space, useTheme } from './theme';
 import { useWindowTitle } from './use-window-title';
@@ -43,14 +44,16 @@ export function Screen({ title, isRoot, actions, pinned, scroll = true, children
         </Text>
         {actions}
       </View>
-      {!!pinned && <View style={[styles.column, styles.pinned]}>{pinned}</View>}
-      {scroll ? (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.column, styles.content]}>
-          {children}
-        </ScrollView>
-      ) : (
-        <View style={styles.fill}>{children}</View>
-      )}
+      <InTurn>{!!pinned && <View style={[styles.column, styles.pinned]}>{pinned}</View>}</InTurn>
+      <InTurn>
+        {scroll ? (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.column, styles.content]}>
+            <EachInTurn>{children}</EachInTurn>
+          </ScrollView>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+      </InTurn>
     </KeyboardAvoidingView>
   );
 }

@@ -29,12 +29,7 @@ function filter<Item>(items: readonly Item[], find: NameFinder<Item>, query: str
   return labels.includes('surah') || labels.includes('juz') ? [...new Set([...named, ...items])] : named;
 }
 
-/** Made at the first key, so that the index opens no later. */
-let withOpenings: NameFinder<Surah> | undefined;
-const surahsKnownAs: NameFinder<Surah> = (words, likenesses) => {
-  withOpenings ??= nameFinder(SURAHS, (surah) => [...namesOf(surah), ...(SURAH_OPENINGS[surah.number] ?? [])]);
-  return withOpenings(words, likenesses);
-};
+const surahsKnownAs = nameFinder(SURAHS, (surah) => [...namesOf(surah), ...(SURAH_OPENINGS[surah.number] ?? [])]);
 
 export const filterSurahs = (query: string): readonly Surah[] => filter(SURAHS, surahsKnownAs, query);
 

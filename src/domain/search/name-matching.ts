@@ -76,9 +76,12 @@ export type Likeness = keyof typeof LIKENESSES;
 export type NameFinder<Item> = (words: string, likenesses: readonly Likeness[]) => Item[][];
 
 export function nameFinder<Item>(items: readonly Item[], namesOf: (item: Item) => readonly string[]): NameFinder<Item> {
-  const keyed = items.map((item) => ({ item, keys: namesOf(item).map(nameWords).flatMap(keysOf) }));
-  const longest = Math.max(...keyed.flatMap(({ keys }) => keys.map(({ spelling }) => spelling.length)));
+  let keyed: readonly Readonly<{ item: Item; keys: Keys[] }>[] | undefined;
+  let longest: number | undefined;
   return (words, likenesses) => {
+    // Made at the first key, so that a screen opens no later.
+    keyed ??= items.map((item) => ({ item, keys: namesOf(item).map(nameWords).flatMap(keysOf) }));
+    longest ??= Math.max(...keyed.flatMap(({ keys }) => keys.map(({ spelling }) => spelling.length)));
     const forms = words.length > 2 * longest ? [] : keysOf(words);
     const groups = likenesses.map((): { item: Item; distance: number }[] => []);
     for (const { item, keys } of keyed) {

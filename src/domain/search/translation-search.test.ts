@@ -3,11 +3,12 @@ import fc from 'fast-check';
 import { ayahKey, parseAyahKey } from '../quran/ayah';
 import { TRANSLATION_IDS } from '../quran/translations';
 import { foldTranslation, markedPieces } from './translation-folding';
-import { translationSearch, transliterationSearch } from './translation-search';
+import { foldedLines, translationSearch, transliterationSearch } from './translation-search';
 
 const read = (id) => JSON.parse(readFileSync(`assets/content/translations/${id}.dat`, 'utf8'));
 const texts = Object.fromEntries(TRANSLATION_IDS.map((id) => [id, read(id)]));
-const searches = Object.fromEntries(TRANSLATION_IDS.map((id) => [id, translationSearch(texts[id], id)]));
+const searchOf = (all, id) => translationSearch(foldedLines(all, id), id);
+const searches = Object.fromEntries(TRANSLATION_IDS.map((id) => [id, searchOf(texts[id], id)]));
 
 function marked(id, found, ayah) {
   const pieces = markedPieces(texts[id][ayah - 1], id, found.wordsIn(ayah));
@@ -48,11 +49,11 @@ test.each(TRANSLATION_IDS)('any run of words in %s is found, and marked', (id) =
 });
 
 test('whole words come first, then words that start so, then the rest', () => {
-  expect(translationSearch(['heart', 'artful', 'none', 'heart and art'], 'en')('art').ayahs).toEqual([4, 2, 1]);
+  expect(searchOf(['heart', 'artful', 'none', 'heart and art'], 'en')('art').ayahs).toEqual([4, 2, 1]);
 });
 
 test('ayahs that are translated together are found once', () => {
-  expect(translationSearch(['bir', 'iki üç', '', 'dört'], 'tr')('uc').ayahs).toEqual([2]);
+  expect(searchOf(['bir', 'iki üç', '', 'dört'], 'tr')('uc').ayahs).toEqual([2]);
 });
 
 test('words that stand apart are found, and said to', () => {
@@ -64,7 +65,7 @@ test.each(['.*', '<b>', 'a|b', '\\w+', '(', ''])('"%s" is just text', (query) =>
   expect(searches.en(query)).toBeUndefined(),
 );
 
-const byEar = transliterationSearch(read('translit'));
+const byEar = transliterationSearch(foldedLines(read('translit'), 'translit'));
 
 test.each([
   ['alhamdulillahi robbil alamin', '1:2'],

@@ -14,7 +14,8 @@ import {
 /** Punctuation is passed over, but these are taken at their word, and no translation holds them. */
 const SYMBOL = /[<>\\^$|*+]/;
 
-function foldedLines(texts: TranslationTexts, language: SearchedText): string[] {
+/** What the two searches below are made from: a line for each text. */
+export function foldedLines(texts: TranslationTexts, language: SearchedText): string[] {
   return foldTranslation(texts.join('\n'), language)
     .split('\n')
     .map((line) => line.trim());
@@ -29,8 +30,7 @@ function termsOf(query: string, language: SearchedText): string[] {
 }
 
 /** Searches one translation. Ayahs that are translated together are found once, as the first of them. */
-export function translationSearch(texts: TranslationTexts, language: TranslationId): TextSearch {
-  const lines = foldedLines(texts, language);
+export function translationSearch(lines: readonly string[], language: TranslationId): TextSearch {
   const exactly = corpus(lines);
   const asLoanwords = looseCorpus(lines, loosenLoanwords, 4);
   const ignoringVowels = looseCorpus(lines, loosenVowels, 7);
@@ -48,7 +48,7 @@ export function translationSearch(texts: TranslationTexts, language: Translation
 }
 
 /** Finds Arabic that is typed by ear in Latin letters, such as "alhamdulillah". */
-export function transliterationSearch(texts: TranslationTexts): TextSearch {
-  const bySound = looseCorpus(foldedLines(texts, 'translit'), loosenTransliteration, 5);
+export function transliterationSearch(lines: readonly string[]): TextSearch {
+  const bySound = looseCorpus(lines, loosenTransliteration, 5);
   return (query) => firstFound([['close', () => bySound(termsOf(query, 'translit').join(' '))]]);
 }

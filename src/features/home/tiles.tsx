@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { followLink } from '@/parts/follow-link';
 import { useFontScale } from '@/ui/font-scale';
 import { Icon } from '@/ui/icon';
 import { Section } from '@/ui/section';
@@ -30,11 +30,7 @@ export function Tiles(): ReactNode {
   return (
     <View style={styles.grid}>
       {TILES.map(({ label, icon, href }) => (
-        <Touchable
-          key={href}
-          onPress={() => router.navigate(href)}
-          style={[styles.tile, { width: `${99.9 / columns}%` }]}
-        >
+        <Touchable key={href} onPress={() => followLink(href)} style={[styles.tile, { width: `${99.9 / columns}%` }]}>
           <Star size={60} fill="surface">
             <Icon icon={icon} tone="accent" size={24} />
           </Star>

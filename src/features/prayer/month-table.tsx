@@ -9,6 +9,7 @@ import { dayName } from '@/services/device-day';
 import { useLocale } from '@/services/locale';
 import { timeName } from '@/services/prayer/names';
 import { useFontScale } from '@/ui/font-scale';
+import { EachInTurn } from '@/ui/in-turn';
 import { Text } from '@/ui/text';
 import { space, useTheme } from '@/ui/theme';
 
@@ -20,34 +21,34 @@ const withoutPeriod = (time: string): string => /[\d٠-٩]+[:.][\d٠-٩]+/.exec(
 
 type Props = Readonly<{ timetable: Timetable; days: readonly Day[]; today: Day }>;
 
+function DayRow({ timetable, day, today }: Omit<Props, 'days'> & Readonly<{ day: Day }>): ReactNode {
+  const { colors } = useTheme();
+  const { formatDigits, formatTime } = useLocale();
+  const { times, estimated } = timetable.on(day);
+  const ground = day === today ? colors.accentSoft : day % 2 ? colors.background : undefined;
+  return (
+    <View role="row" style={[styles.row, { backgroundColor: ground }]}>
+      <View accessible role="rowheader" style={styles.cell}>
+        <Text size={13} variant="label" align="center">
+          {formatDigits(gregorianDate(day).day)}
+        </Text>
+        <Text size={11} variant="caption" tone="muted" align="center">
+          {dayName(day, { weekday: 'short' })}
+        </Text>
+      </View>
+      {TIME_NAMES.map((name) => (
+        <Text key={name} role="cell" variant="caption" align="center" style={styles.cell}>
+          {withoutPeriod(formatTime(times[name], timetable.timeZone)) + (estimated.includes(name) ? '*' : '')}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
 /** Scrolls sideways with large text. */
 export function MonthTable({ timetable, days, today }: Props): ReactNode {
   const { t } = useLingui();
-  const { colors } = useTheme();
-  const { formatDigits, formatTime } = useLocale();
   const fontScale = useFontScale();
-
-  function dayRow(day: Day): ReactNode {
-    const { times, estimated } = timetable.on(day);
-    const ground = day === today ? colors.accentSoft : day % 2 ? colors.background : undefined;
-    return (
-      <View key={day} role="row" style={[styles.row, { backgroundColor: ground }]}>
-        <View accessible role="rowheader" style={styles.cell}>
-          <Text size={13} variant="label" align="center">
-            {formatDigits(gregorianDate(day).day)}
-          </Text>
-          <Text size={11} variant="caption" tone="muted" align="center">
-            {dayName(day, { weekday: 'short' })}
-          </Text>
-        </View>
-        {TIME_NAMES.map((name) => (
-          <Text key={name} role="cell" variant="caption" align="center" style={styles.cell}>
-            {withoutPeriod(formatTime(times[name], timetable.timeZone)) + (estimated.includes(name) ? '*' : '')}
-          </Text>
-        ))}
-      </View>
-    );
-  }
   const hasEstimates = days.some((day) => timetable.on(day).estimated.length > 0);
   const passesMidnight = days.some((day) => dayIn(timetable.on(day).times.isha, timetable.timeZone) > day);
   const note = (text: string): ReactNode => (
@@ -76,7 +77,11 @@ export function MonthTable({ timetable, days, today }: Props): ReactNode {
               </Text>
             ))}
           </View>
-          {days.map(dayRow)}
+          <EachInTurn>
+            {days.map((day, index) => (
+              <DayRow key={index} timetable={timetable} day={day} today={today} />
+            ))}
+          </EachInTurn>
         </View>
       </ScrollView>
     </>

@@ -22,6 +22,7 @@ import { prayerSettingsAtom } from '@/services/prayer/settings';
 import { useTimetable } from '@/services/prayer/timetable';
 import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
+import { EachInTurn } from '@/ui/in-turn';
 import { Loading } from '@/ui/loading';
 import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
@@ -51,7 +52,7 @@ function PrayerDay({ place }: Readonly<{ place: Place }>): ReactNode {
     <ClockTime at={at} isEstimated={night.isEstimated} timeZone={place.timeZone} />
   );
   return (
-    <>
+    <EachInTurn>
       <CountdownCard place={place} next={next} now={now} />
       <Section footer={estimateReason(timetable.on(day).estimated)}>
         <PeriodBar
@@ -97,7 +98,7 @@ function PrayerDay({ place }: Readonly<{ place: Place }>): ReactNode {
           href="/settings/prayer"
         />
       </Section>
-    </>
+    </EachInTurn>
   );
 }
 

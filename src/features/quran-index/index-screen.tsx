@@ -2,37 +2,21 @@ import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Search from 'lucide-react-native/icons/search';
-import SearchX from 'lucide-react-native/icons/search-x';
-import TextSearch from 'lucide-react-native/icons/text-search';
-import { useMemo, useState, type ReactNode } from 'react';
-import type { Surah } from '@/domain/quran/surah';
-import { filterJuz, filterSurahs } from '@/domain/search/index-filter';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { MAX_QUERY_LENGTH } from '@/domain/search/text-search';
-import { JuzRow } from '@/parts/juz-row';
-import { SurahRow } from '@/parts/surah-row';
-import { Divider } from '@/ui/divider';
 import { IconButton } from '@/ui/icon-button';
-import { List } from '@/ui/list';
-import { Row } from '@/ui/row';
+import { InTurn } from '@/ui/in-turn';
 import { Screen } from '@/ui/screen';
 import { SearchField } from '@/ui/search-field';
-import { StateMessage } from '@/ui/state-message';
+import { IndexList } from './index-list';
 import { IndexTabs, type IndexTab } from './index-tabs';
-
-const renderItem = ({ item }: { item: Surah | number }): ReactNode =>
-  typeof item === 'number' ? <JuzRow juz={item} /> : <SurahRow surah={item} />;
 
 export function IndexScreen(): ReactNode {
   const { t } = useLingui();
   const [tab, setTab] = useState<IndexTab>('surah');
   const [text, setText] = useState('');
-  const query = text.trim();
-  const items = useMemo<readonly (Surah | number)[]>(
-    () => (tab === 'surah' ? filterSurahs(query) : filterJuz(query)),
-    [tab, query],
-  );
-  const searchText = (): void => router.push({ pathname: '/search', params: { q: query } });
-  const offer = t`Search the Quran for “${query}”`;
+  const query = useDeferredValue(text.trim());
+  const listed = useDeferredValue(tab);
 
   return (
     <Screen
@@ -57,27 +41,9 @@ export function IndexScreen(): ReactNode {
         </>
       }
     >
-      <List
-        // Each tab, and each filtered list, starts from its top.
-        key={`${tab} ${query}`}
-        data={items}
-        keyExtractor={(item) => String(typeof item === 'number' ? item : item.number)}
-        renderItem={renderItem}
-        estimatedItemSize={64}
-        ItemSeparatorComponent={Divider}
-        ListEmptyComponent={
-          <StateMessage
-            icon={SearchX}
-            title={tab === 'surah' ? t`No surah has that name or number` : t`No juz has that name or number`}
-            action={{ label: offer, onPress: searchText }}
-          />
-        }
-        ListFooterComponent={
-          query !== '' && items.length > 0 ? (
-            <Row icon={TextSearch} tone="accent" title={offer} onPress={searchText} />
-          ) : null
-        }
-      />
+      <InTurn key={listed}>
+        <IndexList tab={listed} query={query} />
+      </InTurn>
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { bookmarkId } from '@/domain/bookmark';
 import type { WordRef } from '@/domain/mushaf/layout';
 import { AYAH_COUNT, FIRST_AYAH, type AyahId, type AyahRange } from '@/domain/quran/ayah';
 import type { Purpose } from '@/domain/quran/links';
+import { pageRange } from '@/domain/quran/pages';
 import { useKeepAwake } from '@/parts/use-keep-awake';
 import { useShortcuts } from '@/parts/use-shortcuts';
 import { toggleBookmark } from '@/services/bookmarks';
@@ -63,7 +64,8 @@ function OpenReader({ link, Foot }: Readonly<{ link: ReaderLink; Foot: Props['Fo
 
   const reader = useReader(link, room);
   const { ayah, view, onSheet, turn } = reader;
-  const hide = useHideAndReveal(link.purpose.for === 'revision');
+  const isRevising = link.purpose.for === 'revision';
+  const hide = useHideAndReveal(isRevising);
   const pager = useRef<PagerControls>(null);
   const [sheet, setSheet] = useState<OpenSheet>();
   const [showsToolbar, setShowsToolbar] = useState(true);
@@ -101,6 +103,8 @@ function OpenReader({ link, Foot }: Readonly<{ link: ReaderLink; Foot: Props['Fo
 
   const { first, last } = view === 'page' ? onSheet : { first: ayah, last: ayah };
   const inHeader = useAfterPaint(useMemo(() => ({ first, last }), [first, last]));
+  // The page being revised may be the second of a spread.
+  const recitedFrom = isRevising ? pageRange(reader.page).first : onSheet.first;
   return (
     <View role="main" style={[styles.fill, padding, { backgroundColor: colors.page }]}>
       <ReaderHeader {...inHeader} onOptions={openOptions} />
@@ -133,7 +137,7 @@ function OpenReader({ link, Foot }: Readonly<{ link: ReaderLink; Foot: Props['Fo
         <HideBar
           hide={hide}
           hiding={hide.hiding}
-          inView={view === 'page' ? onSheet : { first: ayah, last: onSheet.last }}
+          inView={{ first: view === 'page' ? recitedFrom : ayah, last: onSheet.last }}
           turnOnward={actions.next}
           onReveal={reader.moveTo}
         />

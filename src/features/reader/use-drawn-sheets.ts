@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import type { Layout } from '@/domain/mushaf/layout';
 import { pagesOnSheet, sheetOf, type Arrangement } from '@/domain/mushaf/viewport';
 import { PAGE_COUNT, type PageNumber } from '@/domain/quran/page-number';
@@ -21,16 +21,16 @@ type DrawnSheets = Readonly<{
 /** The sheet in view, its two neighbours, and one that the reader is about to jump to. */
 const EMPTY: Slots = [undefined, undefined, undefined, undefined];
 
-/** Each wanted sheet stays in its slot, or takes that of one no longer wanted. */
-function withSheets(slots: Slots, wanted: readonly number[]): Slots {
-  const missing = [...new Set(wanted)].filter((sheet) => !slots.includes(sheet));
-  if (missing.length === 0) return slots;
-  return slots.map((held) => (held !== undefined && wanted.includes(held) ? held : (missing.shift() ?? held)));
+/** A sheet stays in its slot, or takes that of one which need not be kept. */
+function withSheet(slots: Slots, sheet: number, kept: readonly number[]): Slots {
+  if (slots.includes(sheet)) return slots;
+  const free = slots.findIndex((held) => held === undefined || !kept.includes(held));
+  return slots.map((held, slot) => (slot === free ? sheet : held));
 }
 
 /**
- * The sheets on a few canvases that are used over and over. Neighbours are drawn only `restMs` after a turn has been
- * shown, so the turn itself draws nothing.
+ * The sheets on a few canvases that are used over and over. Neighbours are drawn one at a time, from `restMs` after a
+ * turn has been shown, so the turn itself draws nothing.
  */
 export function useDrawnSheets(
   page: PageNumber,
@@ -45,19 +45,23 @@ export function useDrawnSheets(
   }, []);
 
   const [wanted, ahead] = [sheetOf(page, arrangement), sheetOf(expected ?? page, arrangement)];
-  const isDrawn = pagesOnSheet(wanted, arrangement).every((each) => layouts.has(each));
+  const lacksPages = (sheet: number): boolean => pagesOnSheet(sheet, arrangement).some((each) => !layouts.has(each));
+  const isDrawn = !lacksPages(wanted);
   const [lastShown, setLastShown] = useState(page);
   if (isDrawn && lastShown !== page) setLastShown(page);
   const sheet = isDrawn ? wanted : sheetOf(lastShown, arrangement);
 
-  const [slots, setSlots] = useState(() => withSheets(EMPTY, [wanted]));
-  if (!slots.includes(wanted)) setSlots(withSheets(slots, [wanted, sheet]));
+  const [slots, setSlots] = useState(() => withSheet(EMPTY, wanted, []));
+  if (!slots.includes(wanted)) setSlots(withSheet(slots, wanted, [sheet]));
 
   const count = PAGE_COUNT / arrangement.pagesPerSheet;
+  const near = useMemo(
+    () => [wanted, ahead, wanted + 1, wanted - 1].filter((each) => each >= 0 && each < count),
+    [wanted, ahead, count],
+  );
+  const next = isDrawn ? near.find(lacksPages) : undefined;
   useEffect(() => {
-    if (!isDrawn) return;
-    const near = [wanted, wanted + 1, wanted - 1, ahead].filter((each) => each >= 0 && each < count);
-    return afterPaint(() => setSlots((now) => withSheets(now, near)), restMs);
-  }, [isDrawn, wanted, ahead, count, restMs]);
+    if (next !== undefined) return afterPaint(() => setSlots((now) => withSheet(now, next, near)), restMs);
+  }, [next, near, restMs]);
   return { sheet, slots, layouts, report };
 }

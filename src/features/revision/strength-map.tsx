@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { PAGES_BY_JUZ } from '@/domain/hifz/pages-by-juz';
 import { STRENGTHS } from '@/domain/hifz/revision';
 import { useLocale } from '@/services/locale';
+import { EachInTurn } from '@/ui/in-turn';
 import { Text } from '@/ui/text';
 import { radius, space } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
@@ -23,33 +24,35 @@ export function StrengthMap({ strengths, onOpen }: Props): ReactNode {
   return (
     <>
       <View style={styles.map}>
-        {PAGES_BY_JUZ.map((pages, index) => {
-          const known = pages.flatMap((page) => strengths.get(page) ?? []);
-          const counts = [
-            index + 1,
-            known.length,
-            pages.length,
-            known.filter((strength) => strength === 'weak').length,
-          ];
-          const [juz, memorised, all, weak] = counts.map(formatDigits);
-          return (
-            <Touchable
-              key={index}
-              aria-label={t`Juz ${juz}: ${memorised} of ${all} pages memorised, ${weak} weak`}
-              style={styles.juz}
-              onPress={() => onOpen(index + 1)}
-            >
-              <Text variant="caption" tone="muted">
-                {juz}
-              </Text>
-              <View style={styles.cells}>
-                {pages.map((page) => (
-                  <StrengthMark key={page} strength={strengths.get(page) ?? 'none'} width={CELL} />
-                ))}
-              </View>
-            </Touchable>
-          );
-        })}
+        <EachInTurn>
+          {PAGES_BY_JUZ.map((pages, index) => {
+            const known = pages.flatMap((page) => strengths.get(page) ?? []);
+            const counts = [
+              index + 1,
+              known.length,
+              pages.length,
+              known.filter((strength) => strength === 'weak').length,
+            ];
+            const [juz, memorised, all, weak] = counts.map(formatDigits);
+            return (
+              <Touchable
+                key={index}
+                aria-label={t`Juz ${juz}: ${memorised} of ${all} pages memorised, ${weak} weak`}
+                style={styles.juz}
+                onPress={() => onOpen(index + 1)}
+              >
+                <Text variant="caption" tone="muted">
+                  {juz}
+                </Text>
+                <View style={styles.cells}>
+                  {pages.map((page) => (
+                    <StrengthMark key={page} strength={strengths.get(page) ?? 'none'} width={CELL} />
+                  ))}
+                </View>
+              </Touchable>
+            );
+          })}
+        </EachInTurn>
       </View>
       <View style={styles.legend}>
         {(['none', ...STRENGTHS] as const).map((strength) => (

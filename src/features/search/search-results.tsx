@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { memo, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { Divider } from '@/ui/divider';
 import { List, type ListRef } from '@/ui/list';
 import { Loading } from '@/ui/loading';
@@ -12,7 +12,6 @@ import { SourceChoice } from './source-choice';
 import { useSearch, type Result } from './use-search';
 
 const FIRST_ROWS = 30;
-const AT_ONCE = 2;
 
 type Props = Readonly<{ query: string; onSuggest: (query: string) => void }>;
 
@@ -25,11 +24,9 @@ export const SearchResults = memo(function SearchResults({ query, onSuggest }: P
 
   // The list measures out all that it is given, so it gets the rest only once it is scrolled.
   const [scrolled, setScrolled] = useState<Result>();
-  // An empty list has no rows to use again, so it shows the first few and makes the others after that frame.
-  const firstRows = useDeferredValue(!!result) ? FIRST_ROWS : AT_ONCE;
   const ayahs = useMemo(
-    () => result?.ayahs.slice(0, scrolled === result ? undefined : firstRows) ?? [],
-    [result, scrolled, firstRows],
+    () => result?.ayahs.slice(0, scrolled === result ? undefined : FIRST_ROWS) ?? [],
+    [result, scrolled],
   );
 
   const isPlaceAlone = places.length > 0 && !result;
@@ -40,7 +37,7 @@ export const SearchResults = memo(function SearchResults({ query, onSuggest }: P
       data={ayahs}
       onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && setScrolled(result)}
       extraData={result}
-      // By position, so that a new result reuses the rows and their canvases.
+      // By position, so that a new result reuses the rows.
       keyExtractor={(_, index) => String(index)}
       renderItem={({ item }) => result && <HitRow ayah={item} result={result} />}
       estimatedItemSize={220}

@@ -1,4 +1,4 @@
-import { renderApp, settle } from '@test/render-app';
+import { pass, renderApp, settle } from '@test/render-app';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { store } from '@/services/store';
 import { activeTranslationAtom } from '@/services/translations';
@@ -6,7 +6,9 @@ import { act } from 'react';
 
 async function type(text) {
   fireEvent.changeText(screen.getByLabelText('Search the Quran'), text);
+  // A translation is made ready for search in several steps.
   await settle();
+  await pass(100);
 }
 
 test('a linked query is counted, and a hit opens the reader at its ayah', async () => {

@@ -5,12 +5,13 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import Clock from 'lucide-react-native/icons/clock';
 import House from 'lucide-react-native/icons/house';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { COLUMN_WIDTH, radius, space, useTheme } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
+import { useStableCallback } from '@/ui/use-stable-callback';
 
 const TABS = [
   { name: '(home)', label: msg`Home`, icon: House },
@@ -19,9 +20,33 @@ const TABS = [
   { name: '(more)', label: msg`More`, icon: LayoutGrid },
 ];
 
-function TabBar({ state, navigation, insets, children }: BottomTabBarProps & { children: ReactNode }): ReactNode {
+type TabProps = (typeof TABS)[number] & Readonly<{ isOpen: boolean; onOpen: (name: string) => void }>;
+
+const Tab = memo(function Tab({ name, label, icon, isOpen, onOpen }: TabProps): ReactNode {
   const { t } = useLingui();
   const { colors } = useTheme();
+  const tone = isOpen ? 'accent' : 'muted';
+  return (
+    <Touchable role="tab" aria-selected={isOpen} onPress={() => onOpen(name)} style={styles.tab}>
+      <View style={[styles.pill, isOpen && { backgroundColor: colors.accentSoft }]}>
+        <Icon icon={icon} tone={tone} />
+      </View>
+      <Text variant="caption" tone={tone} align="center" maxFontSizeMultiplier={1.4}>
+        {t(label)}
+      </Text>
+    </Touchable>
+  );
+});
+
+function TabBar({ state, navigation, insets, children }: BottomTabBarProps & { children: ReactNode }): ReactNode {
+  const { colors } = useTheme();
+  const openName = state.routes[state.index]?.name;
+  const open = useStableCallback((name: string) => {
+    // Pressing the open tab again takes its stack back to the first screen.
+    const target = state.routes.find((route) => route.name === name)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    if (name !== openName) navigation.navigate(name);
+  });
   const ground = {
     backgroundColor: colors.surface,
     borderTopColor: colors.border,
@@ -32,26 +57,9 @@ function TabBar({ state, navigation, insets, children }: BottomTabBarProps & { c
     <View role="navigation" style={[styles.bar, ground]}>
       {children}
       <View role="tablist" style={styles.tabs}>
-        {TABS.map(({ name, label, icon }) => {
-          const isOpen = state.routes[state.index]?.name === name;
-          const tone = isOpen ? 'accent' : 'muted';
-          function open(): void {
-            // Pressing the open tab again takes its stack back to the first screen.
-            const target = state.routes.find((route) => route.name === name)?.key;
-            navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
-            if (!isOpen) navigation.navigate(name);
-          }
-          return (
-            <Touchable key={name} role="tab" aria-selected={isOpen} onPress={open} style={styles.tab}>
-              <View style={[styles.pill, isOpen && { backgroundColor: colors.accentSoft }]}>
-                <Icon icon={icon} tone={tone} />
-              </View>
-              <Text variant="caption" tone={tone} align="center" maxFontSizeMultiplier={1.4}>
-                {t(label)}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {TABS.map((tab) => (
+          <Tab key={tab.name} {...tab} isOpen={tab.name === openName} onOpen={open} />
+        ))}
       </View>
     </View>
   );

@@ -1,7 +1,16 @@
-import { Stack } from 'expo-router';
-import type { ReactNode } from 'react';
+import { Stack, useIsFocused } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { InTurn } from '@/ui/in-turn';
 import { useTheme } from '@/ui/theme';
 import { ScreenBoundary } from './screen-boundary';
+
+/** A screen under the one that a link opened is not made until it is come to. */
+function OnceOpened({ children }: Readonly<{ children: ReactNode }>): ReactNode {
+  const isFocused = useIsFocused();
+  const [wasOpened, setOpened] = useState(isFocused);
+  if (isFocused && !wasOpened) setOpened(true);
+  return wasOpened && <InTurn>{children}</InTurn>;
+}
 
 /** Screens draw their own headers, which mirror and grow with the text on every platform alike. */
 export function ScreenStack(): ReactNode {
@@ -14,7 +23,10 @@ export function ScreenStack(): ReactNode {
         fullScreenGestureEnabled: false,
         contentStyle: { backgroundColor: colors.background },
       }}
-      screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+      // The tabs do not wait: a navigator that came late would put the browser's history out of step.
+      screenLayout={({ route, children }) => (
+        <ScreenBoundary>{route.name === '(tabs)' ? children : <OnceOpened>{children}</OnceOpened>}</ScreenBoundary>
+      )}
     />
   );
 }

@@ -28,6 +28,8 @@ async function attempt(mayAsk: boolean, recent?: Point): Promise<Locating> {
   // Also when denied: on Android, Expo goes on saying so after a dismissed question, or a change to "Ask every time".
   const isAllowed = (await location.permission()) === 'granted' || (mayAsk && (await location.request()));
   if (!isAllowed) return 'denied';
+  // Read now, so that the place is named the moment that it is found.
+  await cityList.load('cities');
   const point = (await location.current()) ?? recent;
   if (!point) return 'failed';
   await adopt(point, before);

@@ -1,0 +1,55 @@
+import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
+import SearchX from 'lucide-react-native/icons/search-x';
+import TextSearch from 'lucide-react-native/icons/text-search';
+import { memo, useEffect, useMemo, useRef, type ReactNode } from 'react';
+import type { Surah } from '@/domain/quran/surah';
+import { filterJuz, filterSurahs } from '@/domain/search/index-filter';
+import { JuzRow } from '@/parts/juz-row';
+import { SurahRow } from '@/parts/surah-row';
+import { Divider } from '@/ui/divider';
+import { List, type ListRef } from '@/ui/list';
+import { Row } from '@/ui/row';
+import { StateMessage } from '@/ui/state-message';
+import type { IndexTab } from './index-tabs';
+
+const renderItem = ({ item }: { item: Surah | number }): ReactNode =>
+  typeof item === 'number' ? <JuzRow juz={item} /> : <SurahRow surah={item} />;
+
+type Props = Readonly<{ tab: IndexTab; query: string }>;
+
+export const IndexList = memo(function IndexList({ tab, query }: Props): ReactNode {
+  const { t } = useLingui();
+  const items = useMemo<readonly (Surah | number)[]>(
+    () => (tab === 'surah' ? filterSurahs(query) : filterJuz(query)),
+    [tab, query],
+  );
+  const searchText = (): void => router.push({ pathname: '/search', params: { q: query } });
+  const offer = t`Search the Quran for “${query}”`;
+  const list = useRef<ListRef>(null);
+  useEffect(() => void list.current?.scrollToOffset({ offset: 0, animated: false }), [items]);
+
+  return (
+    <List
+      ref={list}
+      data={items}
+      keyExtractor={(item) => String(typeof item === 'number' ? item : item.number)}
+      renderItem={renderItem}
+      estimatedItemSize={64}
+      maintainVisibleContentPosition={false}
+      ItemSeparatorComponent={Divider}
+      ListEmptyComponent={
+        <StateMessage
+          icon={SearchX}
+          title={tab === 'surah' ? t`No surah has that name or number` : t`No juz has that name or number`}
+          action={{ label: offer, onPress: searchText }}
+        />
+      }
+      ListFooterComponent={
+        query !== '' && items.length > 0 ? (
+          <Row icon={TextSearch} tone="accent" title={offer} onPress={searchText} />
+        ) : null
+      }
+    />
+  );
+});

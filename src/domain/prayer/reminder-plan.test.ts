@@ -42,9 +42,15 @@ test('prayers come first within the 64 that iOS keeps', () => {
 test('with nothing switched on there is no last notice', () => expect(plan('2027-03-15T00:00Z', {})).toEqual([]));
 
 test('the calendar file has an alarm at each prayer, in UTC, and does not name the place', () => {
-  const text = calendarFile(table, daysOfMonths(Date.parse('2027-03-15') / DAY_MS), ({ prayer }) => prayer);
+  const text = calendarFile(
+    table,
+    daysOfMonths(Date.parse('2027-03-15') / DAY_MS),
+    ({ prayer }) => `${prayer}, now`,
+    Date.parse('2027-03-01T08:30:15.250Z'),
+  );
   expect(text.match(/BEGIN:VALARM/g)).toHaveLength(31 * 5);
   expect(text).toMatch(/UID:2027-03-28-dhuhr@[^]{0,120}DTSTART:20270328T120700Z/);
-  expect(text).toMatch(/^TRIGGER:PT1S\r$/m);
+  expect(text).toMatch(/^TRIGGER:PT0S\r$/m);
+  expect(text).toContain('SUMMARY:fajr\\, now\r\nDTSTAMP:20270301T083015Z\r\n');
   expect(text).not.toContain('London');
 });

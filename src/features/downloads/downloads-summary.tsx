@@ -9,7 +9,6 @@ import type { ListedReciter } from '@/domain/audio/catalogue';
 import { isDownloaded, isPending, mayRunOn, totalBytes } from '@/domain/audio/download';
 import { SURAHS } from '@/domain/quran/surah';
 import type { RequestDownload } from '@/parts/use-download-request';
-import { audioFilesAtom } from '@/services/audio/audio-files';
 import { connectionAtom } from '@/services/audio/download-queue';
 import { formatSize } from '@/services/audio/download-wording';
 import { allowMobileData, cancelDownloads, filesToDownload } from '@/services/audio/downloads';
@@ -20,6 +19,7 @@ import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 import { DeleteDialog } from './delete-dialog';
 import { JuzSheet } from './juz-sheet';
+import { useReciterFiles } from './use-reciter-files';
 
 const ALL_SURAHS = SURAHS.map(({ number }) => number);
 
@@ -30,7 +30,7 @@ export function DownloadsSummary({ reciter, request }: Props): ReactNode {
   const [open, setOpen] = useState<'juz' | 'delete'>();
   const close = (): void => setOpen(undefined);
   const connection = useAtomValue(connectionAtom);
-  const files = [...useAtomValue(audioFilesAtom).values()].filter(({ reciterId }) => reciterId === reciter.id);
+  const files = useReciterFiles(reciter.id);
   const [downloaded, pending] = [files.filter(isDownloaded), files.filter(isPending)];
   const waiting = connection === 'mobile' ? pending.filter((file) => !mayRunOn(connection, file)) : [];
   const missingBytes = totalBytes(filesToDownload(reciter.id, ALL_SURAHS));

@@ -1,0 +1,36 @@
+import { pageInView, pixelsOf } from './support/reader';
+import { button, expect, test } from './support/test';
+
+test('the old page stays up until one that is slow to come can be drawn', async ({ page, server }) => {
+  await page.goto('/page/10');
+  await pageInView(page, 10);
+  const held = [];
+  server.intercept = (request, response) => /pages\d+\./.test(request.url) && held.push([request, response]);
+  await page.keyboard.press('g');
+  await page.getByLabel('Page or ayah').fill('300');
+  await page.keyboard.press('Enter');
+  await expect(page).toHaveURL('/page/300');
+  await expect(page.getByTestId('mushaf-page-10')).toBeInViewport({ ratio: 0.99 });
+
+  server.intercept = () => false;
+  for (const [request, response] of held) server.serve(request, response);
+  await expect(page.getByTestId('mushaf-page-300')).toBeInViewport({ ratio: 0.99 });
+});
+
+test('after turns too quick to draw, a canvas that was used again holds its own page', async ({ page }) => {
+  await page.goto('/page/30');
+  const { rgba } = await pixelsOf(page, 30);
+  await page.goto('/page/10');
+  await pageInView(page, 10);
+  for (let turn = 0; turn < 20; turn++) await page.keyboard.press('ArrowLeft');
+  expect((await pixelsOf(page, 30)).rgba.equals(rgba)).toBe(true);
+});
+
+test('a painter that fails to load is told of, and Try again draws the page', async ({ page, server }) => {
+  server.intercept = (request, response) => request.url.includes('paint-worker') && response.writeHead(503).end();
+  await page.goto('/page/10');
+  await expect(page.getByText('This screen could not be shown')).toBeVisible();
+  server.intercept = () => false;
+  await button(page, 'Try again').click();
+  await pageInView(page, 10);
+});

@@ -14,7 +14,7 @@ import {
 import { parseWholeNumber, toWesternDigits } from './digits';
 
 export const MAX_TARGET = 9999;
-export const DEFAULT_TARGET = 33;
+const DEFAULT_TARGET = 33;
 export const MAX_PHRASE_LENGTH = 200;
 
 /** The phrases on offer. Each is the slug of an item of the collections, which holds its words. */

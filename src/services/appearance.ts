@@ -1,7 +1,7 @@
 import { picklist } from 'valibot';
 import { storedValue } from './db/stored-value';
 
-export const THEME_CHOICES = ['system', 'light', 'sepia', 'night'] as const;
+const THEME_CHOICES = ['system', 'light', 'sepia', 'night'] as const;
 export type ThemeChoice = (typeof THEME_CHOICES)[number];
 
 export const themeChoiceAtom = storedValue<ThemeChoice>({

@@ -1,7 +1,7 @@
 import { boolean, picklist } from 'valibot';
 import { storedValue } from './db/stored-value';
 
-export const READER_VIEWS = ['page', 'large-print', 'translation'] as const;
+const READER_VIEWS = ['page', 'large-print', 'translation'] as const;
 export type ReaderView = (typeof READER_VIEWS)[number];
 
 export const readerViewAtom = storedValue<ReaderView>({

@@ -5,7 +5,7 @@ import { arrivingAt, type Step } from './sequence';
 
 export const MOST_DRILL_AYAHS = 300;
 export const MOST_REPEATS = 20;
-export const PAUSE_FACTORS = [0, 0.5, 1, 1.5] as const;
+const PAUSE_FACTORS = [0, 0.5, 1, 1.5] as const;
 
 const repeats = v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(MOST_REPEATS));
 

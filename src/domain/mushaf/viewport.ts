@@ -2,7 +2,7 @@ import type { PageNumber } from '../quran/page-number';
 import type { Point, Size } from './layout';
 import { PAGE_ASPECT } from './page-layout';
 
-export const MOST_ZOOM = 4;
+const MOST_ZOOM = 4;
 
 /** How pages are shown in the room at hand. `sheet` is one or two pages, and may be taller than the room. */
 export type Arrangement = Readonly<{ room: Size; sheet: Size; page: Size; pagesPerSheet: 1 | 2 }>;

@@ -14,9 +14,9 @@ export const ZERO = '\u0652';
 export const UPRIGHT_ZERO = '\u06e0';
 export const SMALL_MEEMS = '\u06e2\u06ed';
 /** Stacked tanween is spoken clearly; staggered tanween is merged or concealed. */
-export const STACKED_TANWEEN = '\u064b\u064c\u064d';
+const STACKED_TANWEEN = '\u064b\u064c\u064d';
 export const STAGGERED_TANWEEN = '\u0656\u0657\u065e';
-export const VOWELS = FATHA + DAMMA + KASRA;
+const VOWELS = FATHA + DAMMA + KASRA;
 
 const SMALL_NOON = '\u06e8';
 const HAMZA_MARKS = '\u0654\u0655';

@@ -26,7 +26,7 @@ function failureText(error: DownloadError = 'network'): string {
   }[error];
 }
 
-export function waitingText(connection: Connection): string {
+function waitingText(connection: Connection): string {
   return connection === 'offline' ? t`Queued until you are online` : t`Queued until you are on Wi-Fi`;
 }
 

@@ -17,8 +17,8 @@ import type { ReadingAids } from './reading-aids';
 
 const ALL_AYAHS = ayahsIn({ first: FIRST_AYAH, last: AYAH_COUNT as AyahId });
 
-/** For this long after the list is sent somewhere, rows are still being measured and it is not the reader who scrolls. */
-const SETTLING_MS = 600;
+/** Once the list is sent somewhere, it moves by itself until no row has been measured for this long. */
+const SETTLING_MS = 1000;
 /** Keeps the last pixel of the ayah before out of view. */
 const PAST_THE_RULE = -2;
 
@@ -37,6 +37,9 @@ function ScrollingAyahs({ ayah, isTranslated, aids, onScrollTo }: Props): ReactN
     shown.current = { ayah, settlesAt: Date.now() + SETTLING_MS };
   }, [ayah]);
 
+  function keepSettling(): void {
+    if (Date.now() < shown.current.settlesAt) shown.current.settlesAt = Date.now() + SETTLING_MS;
+  }
   function onFirstVisible({ item }: { item: AyahId }): void {
     if (Date.now() < shown.current.settlesAt || item === shown.current.ayah) return;
     shown.current.ayah = item;
@@ -45,13 +48,14 @@ function ScrollingAyahs({ ayah, isTranslated, aids, onScrollTo }: Props): ReactN
   return (
     <List
       ref={list}
-      testID="ayah-list"
       data={ALL_AYAHS}
       extraData={useMemo(() => [aids, isTranslated], [aids, isTranslated])}
       keyExtractor={String}
       renderItem={({ item }) => <AyahRow ayah={item} isTranslated={isTranslated} aids={aids} />}
       estimatedItemSize={(isTranslated ? 170 : 60) + (size * size) / 6}
       initialScrollIndex={{ index: openedAt - 1, viewOffset: PAST_THE_RULE }}
+      onItemSizeChanged={keepSettling}
+      onUserScroll={() => (shown.current.settlesAt = 0)}
       onFirstVisibleItemChanged={onFirstVisible}
     />
   );

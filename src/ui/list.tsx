@@ -7,10 +7,14 @@ import { COLUMN_WIDTH, space } from './theme';
 export type ListRef = LegendListRef;
 
 type Props<Item> = LegendListProps<Item> &
-  Required<Pick<LegendListProps<Item>, 'renderItem' | 'estimatedItemSize'>> & { ref?: Ref<ListRef> };
+  Required<Pick<LegendListProps<Item>, 'renderItem' | 'estimatedItemSize'>> & {
+    ref?: Ref<ListRef>;
+    /** So many of the first rows do not wait their turn. */
+    rowsAtOnce?: number;
+  };
 
 /** A virtualised list in the readable column, for a `Screen` with `scroll={false}`. */
-export function List<Item>({ ref, renderItem, ...props }: Props<Item>): ReactNode {
+export function List<Item>({ ref, renderItem, rowsAtOnce = 0, ...props }: Props<Item>): ReactNode {
   const list = useRef<ListRef>(null);
   useImperativeHandle(ref, () => list.current!, []);
   const margin = Math.max(0, (useWindowDimensions().width - COLUMN_WIDTH) / 2);
@@ -23,9 +27,13 @@ export function List<Item>({ ref, renderItem, ...props }: Props<Item>): ReactNod
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       {...props}
-      renderItem={(row) => (
-        <InTurn meanwhile={() => <View style={{ height: heightOf(row.index) }} />}>{renderItem(row)}</InTurn>
-      )}
+      renderItem={(row) =>
+        row.index < rowsAtOnce ? (
+          renderItem(row)
+        ) : (
+          <InTurn meanwhile={() => <View style={{ height: heightOf(row.index) }} />}>{renderItem(row)}</InTurn>
+        )
+      }
       style={StyleSheet.flatten([styles.list, props.style])}
       contentContainerStyle={StyleSheet.flatten([column, props.contentContainerStyle])}
     />

@@ -52,7 +52,7 @@ function Month({ place }: Readonly<{ place: Place }>): ReactNode {
     try {
       const { calendarFile } = await import('@/domain/prayer/calendar-file');
       const name = `prayer-times-${isoDate(first)}-to-${isoDate(span.at(-1)!)}.ics`;
-      await saveFile({ name, mimeType: 'text/calendar', text: calendarFile(timetable, span, eventName, Date.now()) });
+      await saveFile({ name, mimeType: 'text/calendar', text: calendarFile(timetable, span, eventName, now) });
     } catch {
       showNotice({ message: t`The calendar file could not be saved. Try again.`, isFailure: true });
     }

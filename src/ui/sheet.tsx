@@ -5,6 +5,7 @@ import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, useWindowDimension
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Directed } from './directed';
 import { IconButton } from './icon-button';
+import { isStrayTap } from './stray-tap';
 import { Text } from './text';
 import { COLUMN_WIDTH, radius, space, useTheme } from './theme';
 
@@ -38,7 +39,13 @@ function OpenSheet({ title, onClose, padded = true, children }: Props): ReactNod
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors.scrim }]}>
         <View style={[styles.fill, isWide ? styles.centred : styles.atFoot, { paddingTop: insets.top + space.lg }]}>
-          <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
+          <View
+            style={StyleSheet.absoluteFill}
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={({ nativeEvent }) => {
+              if (!isStrayTap('shade', nativeEvent)) onClose();
+            }}
+          />
           <Directed
             direction={direction}
             onAccessibilityEscape={onClose}
@@ -49,7 +56,7 @@ function OpenSheet({ title, onClose, padded = true, children }: Props): ReactNod
             ]}
           >
             <View style={styles.header}>
-              <Text role="heading" aria-level={2} variant="heading" style={styles.fill}>
+              <Text role="heading" aria-level={2} variant="heading" maxFontSizeMultiplier={1.5} style={styles.fill}>
                 {title}
               </Text>
               <IconButton icon={X} tone="muted" label={t`Close`} onPress={onClose} />

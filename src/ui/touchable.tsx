@@ -1,5 +1,14 @@
-import type { ReactNode, Ref } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
+import { useId, type ReactNode, type Ref } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type GestureResponderEvent,
+  type PressableProps,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from 'react-native';
+import { isStrayTap } from './stray-tap';
 import { TOUCH_SIZE } from './theme';
 
 export type TouchableProps = Omit<PressableProps, 'style' | 'onPress'> & {
@@ -10,6 +19,7 @@ export type TouchableProps = Omit<PressableProps, 'style' | 'onPress'> & {
 
 /** The base of every control: large enough for a thumb, and showing that it is pressed or disabled. */
 export function Touchable({ role = 'button', style, onPress, disabled, ...rest }: TouchableProps): ReactNode {
+  const id = useId();
   // React Native Web lets the space bar press buttons only.
   const spaceBar = role !== 'button' && {
     onKeyDown: (event: KeyboardEvent) => {
@@ -22,7 +32,9 @@ export function Touchable({ role = 'button', style, onPress, disabled, ...rest }
     <Pressable
       role={role}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={(event?: GestureResponderEvent) => {
+        if (!isStrayTap(id, event?.nativeEvent)) onPress();
+      }}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
       {...spaceBar}
       {...rest}

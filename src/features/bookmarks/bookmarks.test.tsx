@@ -1,11 +1,11 @@
 import { press, reinstallApp, settle } from '@test/render-app';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 const rows = () => screen.queryAllByTestId(/^bookmark-\d/);
 
 afterEach(() => jest.restoreAllMocks());
 
-test('Undo brings back both bookmarks of a double tap, but only the last of two separate ones', async () => {
+test('Undo brings back two quick deletions but only the last of two slow ones, and a double tap deletes one', async () => {
   await reinstallApp('/bookmarks');
   const { toggleBookmark } = require('@/services/bookmarks');
   for (const ayah of [1, 2, 3]) await act(() => toggleBookmark({ kind: 'ayah', ayah }));
@@ -27,4 +27,9 @@ test('Undo brings back both bookmarks of a double tap, but only the last of two 
   await deleteAt(4000);
   await press('Undo');
   expect(rows()).toHaveLength(2);
+
+  for (const button of screen.getAllByRole('button', { name: /^Delete/ }))
+    fireEvent.press(button, { nativeEvent: { pageX: 360, pageY: 100 } });
+  await settle();
+  expect(rows()).toHaveLength(1);
 });

@@ -2,6 +2,7 @@ import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import type { Point } from '@/domain/mushaf/layout';
+import { isStrayTap } from '@/ui/stray-tap';
 import { useStableCallback } from '@/ui/use-stable-callback';
 
 export type PageGestureHandlers = Readonly<{
@@ -54,11 +55,18 @@ export function PageGestures({ children, ...handlers }: PageGestureHandlers & { 
       .maxDelay(220)
       .maxDistance(30)
       .onStart((point) => onDoubleTap(point));
+    // Whoever opens a surah with a double tap must not find the toolbar gone.
+    const touch = { isStray: false };
     const tap = Gesture.Tap()
       .withTestId('page-tap')
       .maxDuration(380)
       .maxDistance(10)
-      .onStart((point) => onTap(point));
+      .onBegin(({ absoluteX: pageX, absoluteY: pageY }) => {
+        touch.isStray = isStrayTap('page', { pageX, pageY });
+      })
+      .onStart((point) => {
+        if (!touch.isStray) onTap(point);
+      });
     for (const each of [drag, pinch, hold, doubleTap, tap]) each.runOnJS(true);
     return Gesture.Race(
       Gesture.Simultaneous(pinch, drag),

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { isoDate, MINUTE_MS, type Day } from './day';
+import { prayerTime } from './moments';
 import { PRAYERS, type Prayer } from './prayers';
 import { dayIn, instantAt } from './time-zone';
 import type { Timetable } from './timetable';
@@ -24,6 +25,8 @@ export type PlannedReminder = Readonly<{
   at: number;
   kind: Prayer | DailyReminder['kind'] | 'last-notice';
   link: string;
+  /** Whether a prayer's time is an estimate. */
+  isEstimated?: boolean;
 }>;
 
 export type Wishes = Readonly<{
@@ -33,6 +36,8 @@ export type Wishes = Readonly<{
   deviceZone: string;
 }>;
 
+type Moment = Pick<PlannedReminder, 'at' | 'isEstimated'>;
+
 const OCCURRENCES = 7;
 /** iOS keeps 64 and drops the rest. One is the last notice, and one is left for a test reminder. */
 const ROOM = 62;
@@ -40,16 +45,20 @@ const ROOM = 62;
 const soonestFirst = (one: PlannedReminder, other: PlannedReminder): number => one.at - other.at;
 
 export function planReminders({ prayers, daily, timetable, deviceZone }: Wishes, now: number): PlannedReminder[] {
-  function series(reminder: Omit<PlannedReminder, 'at'>, zone: string, at: (day: Day) => number): PlannedReminder[] {
+  function series(reminder: Omit<PlannedReminder, 'at'>, zone: string, on: (day: Day) => Moment): PlannedReminder[] {
     const planned: PlannedReminder[] = [];
     for (let day = dayIn(now, zone) - 1; planned.length < OCCURRENCES; day++) {
-      if (at(day) > now) planned.push({ ...reminder, id: `${isoDate(day)}-${reminder.id}`, at: at(day) });
+      const moment = on(day);
+      if (moment.at > now) planned.push({ ...reminder, ...moment, id: `${isoDate(day)}-${reminder.id}` });
     }
     return planned;
   }
   function afterPrayer(reminder: Omit<PlannedReminder, 'at'>, prayer: Prayer, delay: number): PlannedReminder[] {
     if (!timetable) return [];
-    return series(reminder, timetable.timeZone, (day) => timetable.on(day).times[prayer] + delay * MINUTE_MS);
+    return series(reminder, timetable.timeZone, (day) => {
+      const { at, isEstimated } = prayerTime(timetable, day, prayer);
+      return { at: at + delay * MINUTE_MS, isEstimated };
+    });
   }
 
   const ofPrayers = PRAYERS.filter((prayer) => prayers.includes(prayer))
@@ -59,7 +68,7 @@ export function planReminders({ prayers, daily, timetable, deviceZone }: Wishes,
     .flatMap(({ time, ...reminder }) =>
       time.after
         ? afterPrayer(reminder, time.after, time.minutes)
-        : series(reminder, deviceZone, (day) => instantAt(day, time.minutes, deviceZone)),
+        : series(reminder, deviceZone, (day) => ({ at: instantAt(day, time.minutes, deviceZone) })),
     )
     .sort(soonestFirst)
     .slice(0, ROOM - ofPrayers.length);

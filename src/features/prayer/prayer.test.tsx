@@ -91,6 +91,7 @@ test('the Fajr bell schedules seven reminders, once, which follow a journey and 
   expect(screen.getByText('Lahore')).toBeTruthy();
   expect(screen.getByText('University of Islamic Sciences, Karachi')).toBeTruthy();
   expect(fajrs().map(({ title }) => title.slice(0, 11))).toEqual(Array(7).fill('Fajr at 04:'));
+  expect(fajrs()[0].body).toBe('It is time for Fajr in Lahore.');
   expect(before[0].at - fajrs()[0].at).toBeGreaterThan(4 * 3_600_000);
 
   await press('Fajr reminder', 'switch');
@@ -108,6 +109,9 @@ test('under the midnight sun every time says that it is an estimate, and at home
   expect(screen.getByTestId('next-prayer-time')).toHaveTextContent(/^00:2\d · Listed under yesterday · Estimated$/);
   expect(screen.getByText(/^There is no sunrise or sunset here/)).toBeOnTheScreen();
   expect(screen.queryByText(/^Are you in/)).toBeNull();
+  await press('Fajr reminder', 'switch');
+  await pass(1000);
+  expect(fajrs()[0].title).toMatch(/^Fajr \(estimated\) at \d/);
   await press(/^Month timetable/);
   expect(screen.getByText('Muslim World League · Standard Asr · Europe/Oslo (UTC+2)')).toBeOnTheScreen();
   await press('Export June 2027');

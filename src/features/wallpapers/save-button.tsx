@@ -25,9 +25,11 @@ export function SaveButton({ id, before, after }: Props): ReactNode {
   const { t } = useLingui();
   const [states, setStates] = useState<Partial<Record<WallpaperId, State>>>({});
   const state = states[id];
+  const isSaved = state === 'saved' || state === 'downloaded';
   const setState = (next: State): void => setStates((others) => ({ ...others, [id]: next }));
 
   async function save(): Promise<void> {
+    if (isSaved) return;
     setState('saving');
     setState(await gallery.save(fullImage(id), `quran-wallpaper-${id}.png`).catch(() => 'failed' as const));
   }
@@ -54,8 +56,8 @@ export function SaveButton({ id, before, after }: Props): ReactNode {
           maxFontSizeMultiplier={1.3}
           style={styles.button}
           kind="secondary"
-          icon={state === 'saved' || state === 'downloaded' ? Check : Download}
-          label={t`Save to gallery`}
+          icon={isSaved ? Check : Download}
+          label={isSaved ? t`Saved` : t`Save to gallery`}
           disabled={state === 'saving'}
           onPress={() => void save()}
         />

@@ -8,7 +8,7 @@ async function press(name) {
   await settle();
 }
 
-test('a denial leads to the settings, a failure is shown, and saving can be tried again', async () => {
+test('a denial leads to the settings, a failure is shown, and saving can be tried again but makes one copy', async () => {
   await renderApp('/wallpapers');
   await press('Stop signs');
   gallery.save.mockResolvedValueOnce('denied').mockRejectedValueOnce(new Error('No space'));
@@ -20,4 +20,6 @@ test('a denial leads to the settings, a failure is shown, and saving can be trie
   await press('Save to gallery');
   expect(screen.getByText(/Saved to your gallery/)).toBeTruthy();
   expect(gallery.save).toHaveBeenLastCalledWith(expect.any(Function), 'quran-wallpaper-stop-signs.png');
+  await press('Saved');
+  expect(gallery.save).toHaveBeenCalledTimes(3);
 });

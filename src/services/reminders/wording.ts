@@ -1,10 +1,9 @@
 import { t } from '@lingui/core/macro';
 import type { PlannedReminder } from '@/domain/prayer/reminder-plan';
-import { currentLocale } from '../locale';
-import { timeName } from '../prayer/names';
+import { placeName, prayerAtTime, timeName } from '../prayer/names';
 import { getPlace } from '../prayer/place';
 
-export function wordReminder({ kind, at }: PlannedReminder): Readonly<{ title: string; body: string }> {
+export function wordReminder({ kind, at, isEstimated }: PlannedReminder): Readonly<{ title: string; body: string }> {
   switch (kind) {
     case 'morning-azkar':
       return { title: t`Morning azkar`, body: t`It is time for the morning remembrance.` };
@@ -15,9 +14,13 @@ export function wordReminder({ kind, at }: PlannedReminder): Readonly<{ title: s
     case 'last-notice':
       return { title: t`Your reminders are about to stop`, body: t`Open the app to set them for another week.` };
     default: {
-      // The time is stated, so that a reminder that the system delays misleads nobody.
-      const [prayer, time] = [timeName(kind), currentLocale().formatTime(at, getPlace()?.timeZone)];
-      return { title: t`${prayer} at ${time}`, body: t`It is time for ${prayer}.` };
+      // The time and the place are stated, so that a reminder that comes late, or after a journey, misleads nobody.
+      const here = getPlace()!;
+      const [prayer, place] = [timeName(kind), placeName(here)];
+      return {
+        title: prayerAtTime({ prayer: kind, at, isEstimated }, here.timeZone),
+        body: t`It is time for ${prayer} in ${place}.`,
+      };
     }
   }
 }

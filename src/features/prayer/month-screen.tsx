@@ -6,7 +6,6 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { saveFile } from '@/device/save-file';
 import { daysOfMonths, gregorianDate, isoDate, toDay, type Day } from '@/domain/prayer/day';
-import type { PrayerTime } from '@/domain/prayer/moments';
 import type { Place } from '@/domain/prayer/place';
 import { inEffect } from '@/domain/prayer/settings';
 import { dayIn, zoneName } from '@/domain/prayer/time-zone';
@@ -16,14 +15,15 @@ import { useMinute } from '@/parts/use-minute';
 import { dayName } from '@/services/device-day';
 import { showNotice } from '@/services/notices';
 import { hijriText } from '@/services/prayer/hijri';
-import { placeName, timeName } from '@/services/prayer/names';
+import { placeName, prayerName } from '@/services/prayer/names';
 import { prayerSettingsAtom } from '@/services/prayer/settings';
 import { useTimetable } from '@/services/prayer/timetable';
+import { useFontScale } from '@/ui/font-scale';
 import { Loading } from '@/ui/loading';
 import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
-import { space } from '@/ui/theme';
+import { COLUMN_WIDTH, space } from '@/ui/theme';
 import { MonthTable, TABLE_WIDTH } from './month-table';
 import { PeriodBar } from './period-bar';
 import { asrName, methodName, noteLine } from './wording';
@@ -33,7 +33,8 @@ function Month({ place }: Readonly<{ place: Place }>): ReactNode {
   const now = useMinute();
   const timetable = useTimetable();
   const { method, asr } = inEffect(useAtomValue(prayerSettingsAtom), place.country);
-  const isNarrow = useWindowDimensions().width < TABLE_WIDTH + 2 * space.lg;
+  const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH);
+  const isNarrow = width < TABLE_WIDTH * useFontScale() + 2 * space.lg;
   const [monthsAhead, setMonthsAhead] = useState(0);
   if (!timetable) return <Loading />;
 
@@ -44,15 +45,11 @@ function Month({ place }: Readonly<{ place: Place }>): ReactNode {
   const noons = [first, days.at(-1)!].map((day) => timetable.on(day).times.dhuhr);
   const monthName = dayName(first, { month: 'long', year: 'numeric' });
 
-  function eventName(time: PrayerTime): string {
-    const prayer = timeName(time.prayer);
-    return time.isEstimated ? t`${prayer} (estimated)` : prayer;
-  }
   const exportDays = async (span: readonly Day[]): Promise<void> => {
     try {
       const { calendarFile } = await import('@/domain/prayer/calendar-file');
       const name = `prayer-times-${isoDate(first)}-to-${isoDate(span.at(-1)!)}.ics`;
-      await saveFile({ name, mimeType: 'text/calendar', text: calendarFile(timetable, span, eventName, now) });
+      await saveFile({ name, mimeType: 'text/calendar', text: calendarFile(timetable, span, prayerName, now) });
     } catch {
       showNotice({ message: t`The calendar file could not be saved. Try again.`, isFailure: true });
     }
@@ -76,7 +73,7 @@ function Month({ place }: Readonly<{ place: Place }>): ReactNode {
             nextLabel={t`Next month`}
             onStep={(step) => setMonthsAhead(monthsAhead + step)}
           />
-          <MonthTable timetable={timetable} days={days} today={today} />
+          <MonthTable timetable={timetable} days={days} today={today} width={isNarrow ? width : width - 2 * space.lg} />
         </Section>
       </View>
       <Section

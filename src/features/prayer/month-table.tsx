@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { gregorianDate, type Day } from '@/domain/prayer/day';
 import { TIME_NAMES } from '@/domain/prayer/prayers';
 import { dayIn } from '@/domain/prayer/time-zone';
@@ -12,43 +12,52 @@ import { useFontScale } from '@/ui/font-scale';
 import { EachInTurn } from '@/ui/in-turn';
 import { Text } from '@/ui/text';
 import { space, useTheme } from '@/ui/theme';
+import { MonthDays } from './month-days';
+import { timetableEntry } from './wording';
 
 /** The least that holds the seven columns. */
 export const TABLE_WIDTH = 316;
 
-/** As in a printed timetable, the column says whether it is morning or evening. */
-const withoutPeriod = (time: string): string => /[\d٠-٩]+[:.][\d٠-٩]+/.exec(time)?.[0] ?? time;
+/** Text may be set this much smaller than the user asks, to keep the columns. */
+const MOST_SHRINKING = 1.2;
 
-type Props = Readonly<{ timetable: Timetable; days: readonly Day[]; today: Day }>;
+type Props = Readonly<{ timetable: Timetable; days: readonly Day[]; today: Day; width: number }>;
+type RowProps = Pick<Props, 'timetable' | 'today'> & Readonly<{ day: Day; mostScale: number }>;
 
-function DayRow({ timetable, day, today }: Omit<Props, 'days'> & Readonly<{ day: Day }>): ReactNode {
+function DayRow({ timetable, day, today, mostScale }: RowProps): ReactNode {
   const { colors } = useTheme();
-  const { formatDigits, formatTime } = useLocale();
-  const { times, estimated } = timetable.on(day);
+  const { formatDigits } = useLocale();
   const ground = day === today ? colors.accentSoft : day % 2 ? colors.background : undefined;
   return (
     <View role="row" style={[styles.row, { backgroundColor: ground }]}>
       <View accessible role="rowheader" style={styles.cell}>
-        <Text size={13} variant="label" align="center">
+        <Text size={13} variant="label" align="center" maxFontSizeMultiplier={mostScale}>
           {formatDigits(gregorianDate(day).day)}
         </Text>
-        <Text size={11} variant="caption" tone="muted" align="center">
+        <Text size={11} variant="caption" tone="muted" align="center" maxFontSizeMultiplier={mostScale}>
           {dayName(day, { weekday: 'short' })}
         </Text>
       </View>
       {TIME_NAMES.map((name) => (
-        <Text key={name} role="cell" variant="caption" align="center" style={styles.cell}>
-          {withoutPeriod(formatTime(times[name], timetable.timeZone)) + (estimated.includes(name) ? '*' : '')}
+        <Text
+          key={name}
+          role="cell"
+          variant="caption"
+          align="center"
+          maxFontSizeMultiplier={mostScale}
+          style={styles.cell}
+        >
+          {timetableEntry(timetable, day, name)}
         </Text>
       ))}
     </View>
   );
 }
 
-/** Scrolls sideways with large text. */
-export function MonthTable({ timetable, days, today }: Props): ReactNode {
+export function MonthTable({ timetable, days, today, width }: Props): ReactNode {
   const { t } = useLingui();
   const fontScale = useFontScale();
+  const mostScale = Math.max(1, width / TABLE_WIDTH);
   const hasEstimates = days.some((day) => timetable.on(day).estimated.length > 0);
   const passesMidnight = days.some((day) => dayIn(timetable.on(day).times.isha, timetable.timeZone) > day);
   const note = (text: string): ReactNode => (
@@ -60,8 +69,10 @@ export function MonthTable({ timetable, days, today }: Props): ReactNode {
     <>
       {hasEstimates && note(t`* Estimated: the sun gives no clear sign for this time.`)}
       {passesMidnight && note(t`A Maghrib or Isha after midnight is listed under the day before.`)}
-      <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.scroller}>
-        <View role="table" aria-label={t`Month timetable`} style={[styles.table, { width: TABLE_WIDTH * fontScale }]}>
+      {fontScale > mostScale * MOST_SHRINKING ? (
+        <MonthDays timetable={timetable} days={days} today={today} />
+      ) : (
+        <View role="table" aria-label={t`Month timetable`} style={styles.table}>
           <View role="row" style={[styles.row, styles.header]}>
             {[t`Day`, ...TIME_NAMES.map(timeName)].map((title) => (
               <Text
@@ -71,6 +82,7 @@ export function MonthTable({ timetable, days, today }: Props): ReactNode {
                 variant="label"
                 tone="accent"
                 align="center"
+                maxFontSizeMultiplier={mostScale}
                 style={styles.cell}
               >
                 {title}
@@ -79,18 +91,17 @@ export function MonthTable({ timetable, days, today }: Props): ReactNode {
           </View>
           <EachInTurn>
             {days.map((day, index) => (
-              <DayRow key={index} timetable={timetable} day={day} today={today} />
+              <DayRow key={index} timetable={timetable} day={day} today={today} mostScale={mostScale} />
             ))}
           </EachInTurn>
         </View>
-      </ScrollView>
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 1 },
-  table: { flexGrow: 1, paddingBottom: space.md },
+  table: { paddingBottom: space.md },
   row: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.xs / 2 },
   header: { paddingVertical: space.sm },
   note: { paddingHorizontal: space.lg, paddingTop: space.sm },

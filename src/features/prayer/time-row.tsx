@@ -23,6 +23,7 @@ import { IconButton } from '@/ui/icon-button';
 import { Row } from '@/ui/row';
 import { Text } from '@/ui/text';
 import { space, TOUCH_SIZE, useTheme } from '@/ui/theme';
+import { useIsCramped } from '@/ui/use-is-cramped';
 import { noteLine } from './wording';
 
 const ICONS = { fajr: MoonStar, sunrise: Sunrise, dhuhr: Sun, asr: CloudSun, maghrib: Sunset, isha: Moon };
@@ -52,6 +53,7 @@ export function TimeRow({ timetable, day, name, isNext }: Props): ReactNode {
   const { t } = useLingui();
   const { colors } = useTheme();
   const { formatTime } = useLocale();
+  const isCramped = useIsCramped();
   const { times, estimated, moved, hasRamadanIsha } = timetable.on(day);
   const fallsOn = dayIn(times[name], timetable.timeZone);
   const notes = noteLine(
@@ -65,7 +67,7 @@ export function TimeRow({ timetable, day, name, isNext }: Props): ReactNode {
   const tone = isNext ? 'accent' : name === 'sunrise' ? 'muted' : 'ink';
   return (
     <Row
-      icon={ICONS[name]}
+      icon={isCramped ? undefined : ICONS[name]}
       tone={tone === 'ink' ? undefined : tone}
       title={timeName(name)}
       subtitle={notes}

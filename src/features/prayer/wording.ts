@@ -1,7 +1,8 @@
 import { t } from '@lingui/core/macro';
-import { MINUTE_MS } from '@/domain/prayer/day';
+import { MINUTE_MS, type Day } from '@/domain/prayer/day';
 import type { AsrSchool, MethodName } from '@/domain/prayer/methods';
 import type { TimeName } from '@/domain/prayer/prayers';
+import type { Timetable } from '@/domain/prayer/timetable';
 import { currentLocale } from '@/services/locale';
 
 export function methodName(method: MethodName): string {
@@ -38,6 +39,13 @@ export function estimateReason(estimated: readonly TimeName[]): string | undefin
   return estimated.includes('sunrise') && estimated.includes('maghrib')
     ? t`There is no sunrise or sunset here on this day, so the estimated times are those of latitude 65°. Follow your local scholars where they differ.`
     : t`The sun gives no clear sign for the estimated times on this day, so a rule stands in. Follow your local scholars where they differ.`;
+}
+
+/** A time in the month. As in a printed timetable, its name says whether it is morning or evening. */
+export function timetableEntry(timetable: Timetable, day: Day, name: TimeName): string {
+  const { times, estimated } = timetable.on(day);
+  const time = currentLocale().formatTime(times[name], timetable.timeZone);
+  return (/[\d٠-٩]+[:.][\d٠-٩]+/.exec(time)?.[0] ?? time) + (estimated.includes(name) ? '*' : '');
 }
 
 /** Undefined for a day that is further off. */

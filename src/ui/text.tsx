@@ -3,6 +3,7 @@ import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle }
 import { directionOf } from '@/domain/language';
 import { directionProps, TEXT_ALIGN } from './direction-props';
 import { textScale } from './font-scale';
+import { partFacts } from './part-facts';
 import { useTheme, type Colors } from './theme';
 
 const VARIANTS = {
@@ -46,9 +47,7 @@ export function Text(props: TextProps): ReactNode {
     textAlign: TEXT_ALIGN[align],
     ...(face ? { fontFamily: face.fontFamily } : { fontWeight: weight }),
   };
-  // Beside Arabic digits, the dot that parts two facts would be read as a zero.
-  const children =
-    spoken === 'ar' && typeof rest.children === 'string' ? rest.children.replaceAll(' · ', '، ') : rest.children;
+  const children = typeof rest.children === 'string' ? partFacts(rest.children, spoken) : rest.children;
   return (
     <NativeText {...directed.props} {...rest} style={[directed.style, look, style]}>
       {children}

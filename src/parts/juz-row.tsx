@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { formWidth, UNITS_PER_EM } from '@/domain/mushaf/mushaf-data';
 import { centredForm } from '@/domain/mushaf/page-layout';
 import { juzRange } from '@/domain/quran/divisions';
@@ -10,25 +10,28 @@ import { pageOf } from '@/domain/quran/pages';
 import { useLocale } from '@/services/locale';
 import { useTypeface } from '@/services/mushaf';
 import { juzName, pageName } from '@/services/quran-names';
+import { useFontScale } from '@/ui/font-scale';
 import { Row } from '@/ui/row';
 import { LayoutCanvas } from './layout-canvas';
 import { NumberStar } from './number-star';
 
 const EM = 19;
 const HEIGHT = 46;
+const MOST_SCALE = 1.4;
 
-function OpeningWords({ juz }: Readonly<{ juz: number }>): ReactNode {
+function OpeningWords({ juz, scale }: Readonly<{ juz: number; scale: number }>): ReactNode {
   const typeface = useTypeface();
+  const [em, height] = [EM * scale, Math.round(HEIGHT * scale)];
   const layout = useMemo(() => {
     if (!typeface) return undefined;
     const form = typeface.table.juzNames[juz - 1]!;
     // Marks reach a little beyond their letters.
-    const width = Math.ceil((formWidth(typeface.table, form) / UNITS_PER_EM + 0.5) * EM);
-    const label = centredForm(typeface.table, form, { x: 0, y: 0, width, height: HEIGHT }, EM);
-    return { width, height: HEIGHT, words: [], labels: [label], ornaments: [] };
-  }, [typeface, juz]);
+    const width = Math.ceil((formWidth(typeface.table, form) / UNITS_PER_EM + 0.5) * em);
+    const label = centredForm(typeface.table, form, { x: 0, y: 0, width, height }, em);
+    return { width, height, words: [], labels: [label], ornaments: [] };
+  }, [typeface, juz, em, height]);
   return (
-    <View aria-hidden style={[styles.words, { width: layout?.width }]}>
+    <View aria-hidden style={{ width: layout?.width, height }}>
       {typeface && layout && <LayoutCanvas typeface={typeface} layout={layout} />}
     </View>
   );
@@ -37,6 +40,8 @@ function OpeningWords({ juz }: Readonly<{ juz: number }>): ReactNode {
 /** A juz in a list, with the opening words by which it is known. It opens the reader at its start. */
 export function JuzRow({ juz }: Readonly<{ juz: number }>): ReactNode {
   const { direction } = useLocale();
+  // With no transliteration beside them the words are the juz's only name, and there is room for them to grow.
+  const scale = Math.min(useFontScale(), direction === 'rtl' ? MOST_SCALE : 1);
   const { first } = juzRange(juz);
   const page = pageName(pageOf(first));
   return (
@@ -45,10 +50,8 @@ export function JuzRow({ juz }: Readonly<{ juz: number }>): ReactNode {
       leading={<NumberStar number={juz} />}
       title={juzName(juz)}
       subtitle={direction === 'rtl' ? page : `${JUZ_NAMES[juz - 1]!.translit} · ${page}`}
-      trailing={<OpeningWords juz={juz} />}
+      trailing={<OpeningWords juz={juz} scale={scale} />}
       onPress={() => router.push(readingLink(first))}
     />
   );
 }
-
-const styles = StyleSheet.create({ words: { height: HEIGHT } });

@@ -15,6 +15,12 @@ function sizeAtom(key: string, { min, max, initial }: SizeRange): StoredValue<nu
 export const arabicSizeAtom = sizeAtom('arabic-size', ARABIC_SIZES);
 export const translationSizeAtom = sizeAtom('translation-size', TRANSLATION_SIZES);
 
+/** Arabic grows with the system's text, or its translation would outgrow it, but never past the largest size. */
+export function scaledArabicSize(size: number, fontScale: number): number {
+  const growth = Math.min(Math.max(fontScale - 1, 0), 1);
+  return Math.round(size + 0.3 * growth * (ARABIC_SIZES.max - size));
+}
+
 /**
  * The props that size a translation's `Text`. The system's text size may double the usual size, but adds less to a
  * larger one: twice the largest would break words on a phone.

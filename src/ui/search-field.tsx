@@ -14,6 +14,7 @@ export function SearchField(props: Props): ReactNode {
       hideLabel
       icon={Search}
       placeholder={props.label}
+      maxFontSizeMultiplier={1.3}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"

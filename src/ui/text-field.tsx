@@ -19,7 +19,7 @@ type Props = TextInputProps & {
 };
 
 export function TextField({ label, hideLabel, hint, error, icon, action, style, ...input }: Props): ReactNode {
-  const { colors, isDark } = useTheme();
+  const { colors, isDark, language } = useTheme();
   const edge = { backgroundColor: colors.surface, borderColor: error ? colors.danger : colors.outline };
   return (
     <View style={styles.field}>
@@ -37,8 +37,9 @@ export function TextField({ label, hideLabel, hint, error, icon, action, style, 
           {...input}
           style={[
             styles.input,
+            language === 'ur' && styles.urdu,
             input.multiline && styles.multiline,
-            { color: colors.ink, fontSize: 16 * textScale() },
+            { color: colors.ink, fontSize: 16 * textScale(input.maxFontSizeMultiplier) },
             style,
           ]}
         />
@@ -58,5 +59,7 @@ const styles = StyleSheet.create({
   box: { flexDirection: 'row', alignItems: 'center', borderWidth: 1, borderRadius: radius.md },
   icon: { paddingStart: space.md },
   input: { flex: 1, minWidth: 0, minHeight: TOUCH_SIZE, padding: space.md, borderRadius: radius.md },
+  // Nastaliq's own line is tall enough to need little padding.
+  urdu: { fontFamily: 'Nastaliq', paddingVertical: space.xs },
   multiline: { minHeight: 96, textAlignVertical: 'top' },
 });

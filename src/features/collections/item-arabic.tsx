@@ -1,9 +1,8 @@
-import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { CollectionItem } from '@/domain/collections/item';
 import { QuranText } from '@/parts/quran-text';
-import { arabicSizeAtom } from '@/services/text-size';
+import { useArabicSize } from '@/parts/use-arabic-size';
 import { Text } from '@/ui/text';
 
 type Props = Readonly<{
@@ -13,7 +12,7 @@ type Props = Readonly<{
 }>;
 
 export function ItemArabic({ item, inWholeAyahs }: Props): ReactNode {
-  const size = useAtomValue(arabicSizeAtom);
+  const size = useArabicSize();
   // Amiri's stacked marks rise above its line.
   const headroom = { paddingTop: size * 0.2 };
   return (

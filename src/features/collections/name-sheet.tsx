@@ -1,12 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
-import { useAtomValue } from 'jotai';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { arabicText, type CollectionItem } from '@/domain/collections/item';
+import { useArabicSize } from '@/parts/use-arabic-size';
 import { useLocale } from '@/services/locale';
-import { arabicSizeAtom, useTranslationType } from '@/services/text-size';
+import { useTranslationType } from '@/services/text-size';
 import { IconButton } from '@/ui/icon-button';
 import { Sheet } from '@/ui/sheet';
 import { Star } from '@/ui/star';
@@ -26,7 +26,7 @@ type Props = Readonly<{
 export function NameSheet({ names, name, onShow }: Props): ReactNode {
   const { t } = useLingui();
   const { formatDigits } = useLocale();
-  const [arabicSize, type] = [useAtomValue(arabicSizeAtom), useTranslationType()];
+  const [arabicSize, type] = [useArabicSize(), useTranslationType()];
   const [number, total] = [formatDigits(name.order), formatDigits(names.length)];
   const step = (by: number) => (): void => onShow(names.at((name.order - 1 + by) % names.length));
   return (

@@ -1,10 +1,9 @@
 import { useIsFocused } from 'expo-router';
-import { useAtomValue } from 'jotai';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { arabicText, type CollectionItem } from '@/domain/collections/item';
+import { useArabicSize } from '@/parts/use-arabic-size';
 import { useLocale } from '@/services/locale';
-import { arabicSizeAtom } from '@/services/text-size';
 import { useFontScale } from '@/ui/font-scale';
 import { List } from '@/ui/list';
 import { Star } from '@/ui/star';
@@ -20,7 +19,7 @@ const TILE_WIDTH_IN_EM = 4;
 
 function NameTile({ name, onPress }: Readonly<{ name: CollectionItem; onPress: () => void }>): ReactNode {
   const { colors } = useTheme();
-  const size = useAtomValue(arabicSizeAtom) + 4;
+  const size = useArabicSize() + 4;
   return (
     <Touchable style={[styles.tile, { backgroundColor: colors.surface, borderColor: colors.border }]} onPress={onPress}>
       <Star size={30}>
@@ -54,7 +53,7 @@ export function NamesGrid({ items }: Readonly<{ items: readonly CollectionItem[]
   const isFocused = useIsFocused();
   const { width } = useWindowDimensions();
   const fontScale = useFontScale();
-  const tileWidth = Math.max(TILE_WIDTH * fontScale, TILE_WIDTH_IN_EM * useAtomValue(arabicSizeAtom));
+  const tileWidth = Math.max(TILE_WIDTH * fontScale, TILE_WIDTH_IN_EM * useArabicSize());
   const columns = Math.max(1, Math.floor((Math.min(width, COLUMN_WIDTH) - 2 * space.lg) / tileWidth));
   const rows = items.flatMap((_, index) => (index % columns === 0 ? [items.slice(index, index + columns)] : []));
   return (

@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingTop: space.sm,
   },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
 });

@@ -8,9 +8,11 @@ import { filterJuz, filterSurahs } from '@/domain/search/index-filter';
 import { JuzRow } from '@/parts/juz-row';
 import { SurahRow } from '@/parts/surah-row';
 import { Divider } from '@/ui/divider';
+import { useFontScale } from '@/ui/font-scale';
 import { List, type ListRef } from '@/ui/list';
 import { Row } from '@/ui/row';
 import { StateMessage } from '@/ui/state-message';
+import { space, useTheme } from '@/ui/theme';
 import type { IndexTab } from './index-tabs';
 
 const renderItem = ({ item }: { item: Surah | number }): ReactNode =>
@@ -26,6 +28,9 @@ export const IndexList = memo(function IndexList({ tab, query }: Props): ReactNo
   );
   const searchText = (): void => router.push({ pathname: '/search', params: { q: query } });
   const offer = t`Search the Quran for “${query}”`;
+  // Rows that turn out taller than expected move the list under the finger.
+  const textHeight = (useTheme().language === 'ur' ? 64 : 42) * useFontScale();
+  const rowHeight = Math.max(64, textHeight + 2 * space.sm);
   const list = useRef<ListRef>(null);
   useEffect(() => void list.current?.scrollToOffset({ offset: 0, animated: false }), [items]);
 
@@ -35,7 +40,7 @@ export const IndexList = memo(function IndexList({ tab, query }: Props): ReactNo
       data={items}
       keyExtractor={(item) => String(typeof item === 'number' ? item : item.number)}
       renderItem={renderItem}
-      estimatedItemSize={64}
+      estimatedItemSize={rowHeight}
       maintainVisibleContentPosition={false}
       ItemSeparatorComponent={Divider}
       ListEmptyComponent={

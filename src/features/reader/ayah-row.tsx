@@ -10,10 +10,10 @@ import { surah } from '@/domain/quran/surah';
 import { QuranText } from '@/parts/quran-text';
 import { SurahHeading } from '@/parts/surah-heading';
 import { TranslationText } from '@/parts/translation-text';
+import { useArabicSize } from '@/parts/use-arabic-size';
 import { useTajweedColors } from '@/parts/use-tajweed-colors';
 import { useLocale } from '@/services/locale';
 import { juzName, pageName } from '@/services/quran-names';
-import { arabicSizeAtom } from '@/services/text-size';
 import { activeTranslationAtom, secondTranslationAtom, showTransliterationAtom } from '@/services/translations';
 import { Divider } from '@/ui/divider';
 import { IconButton } from '@/ui/icon-button';
@@ -47,7 +47,7 @@ type Props = Readonly<{ ayah: AyahId; isTranslated: boolean; aids: ReadingAids }
 
 export const AyahRow = memo(function AyahRow({ ayah, isTranslated, aids }: Props): ReactNode {
   const { t } = useLingui();
-  const size = useAtomValue(arabicSizeAtom);
+  const size = useArabicSize();
   const glyphColors = useTajweedColors(pageOf(ayah));
   const [ref, key] = [ayahRef(ayah), useLocale().formatDigits(ayahKey(ayah))];
   const openMenu = (): void => aids.openMenu({ ayah });

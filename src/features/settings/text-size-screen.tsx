@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { AyahId } from '@/domain/quran/ayah';
 import { QuranText } from '@/parts/quran-text';
 import { TranslationText } from '@/parts/translation-text';
+import { useArabicSize } from '@/parts/use-arabic-size';
 import type { StoredValue } from '@/services/db/stored-value';
 import { useLocale } from '@/services/locale';
 import {
@@ -49,7 +50,7 @@ function SizeControl({
 
 export function TextSizeScreen(): ReactNode {
   const { t } = useLingui();
-  const [arabicSize, translation] = [useAtomValue(arabicSizeAtom), useAtomValue(activeTranslationAtom)];
+  const [arabicSize, translation] = [useArabicSize(), useAtomValue(activeTranslationAtom)];
   return (
     <Screen title={t`Text size`}>
       <Section>

@@ -1,6 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
-import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { differingWords } from '@/domain/hifz/word-diff';
@@ -9,9 +8,9 @@ import { ayahLink } from '@/domain/quran/links';
 import { pageOf } from '@/domain/quran/pages';
 import { wordsOf } from '@/domain/quran/words';
 import { QuranText } from '@/parts/quran-text';
+import { useArabicSize } from '@/parts/use-arabic-size';
 import { useAyahData } from '@/services/mushaf';
 import { ayahName, pageName } from '@/services/quran-names';
-import { arabicSizeAtom } from '@/services/text-size';
 import { Card } from '@/ui/card';
 import { Divider } from '@/ui/divider';
 import { Row } from '@/ui/row';
@@ -22,7 +21,7 @@ type MarkedProps = Readonly<{ ayah: AyahId; words: readonly string[]; differs: r
 
 function MarkedAyah({ ayah, words, differs }: MarkedProps): ReactNode {
   const { t } = useLingui();
-  const size = useAtomValue(arabicSizeAtom);
+  const size = useArabicSize();
   const [text, differing] = [words.join(' '), words.filter((_, index) => differs[index]).join('، ')];
   return (
     <QuranText

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { formWidth, UNITS_PER_EM } from '@/domain/mushaf/mushaf-data';
 import { centredForm } from '@/domain/mushaf/page-layout';
 import { juzRange } from '@/domain/quran/divisions';
@@ -21,15 +21,17 @@ const MOST_SCALE = 1.4;
 
 function OpeningWords({ juz, scale }: Readonly<{ juz: number; scale: number }>): ReactNode {
   const typeface = useTypeface();
-  const [em, height] = [EM * scale, Math.round(HEIGHT * scale)];
+  const [room, height] = [useWindowDimensions().width / 3, Math.round(HEIGHT * Math.max(1, scale))];
   const layout = useMemo(() => {
     if (!typeface) return undefined;
     const form = typeface.table.juzNames[juz - 1]!;
     // Marks reach a little beyond their letters.
-    const width = Math.ceil((formWidth(typeface.table, form) / UNITS_PER_EM + 0.5) * em);
+    const widthInEm = formWidth(typeface.table, form) / UNITS_PER_EM + 0.5;
+    const em = Math.max(EM, Math.min(EM * scale, room / widthInEm));
+    const width = Math.ceil(widthInEm * em);
     const label = centredForm(typeface.table, form, { x: 0, y: 0, width, height }, em);
     return { width, height, words: [], labels: [label], ornaments: [] };
-  }, [typeface, juz, em, height]);
+  }, [typeface, juz, scale, room, height]);
   return (
     <View aria-hidden style={{ width: layout?.width, height }}>
       {typeface && layout && <LayoutCanvas typeface={typeface} layout={layout} />}

@@ -1,6 +1,7 @@
 import { isStrayTap } from './stray-tap';
 
 const HERE = { pageX: 100, pageY: 200 };
+let now = 0;
 
 test.each([
   { second: 'on what took the place of the first', control: 'b', afterMs: 200, tap: HERE, isStray: true },
@@ -23,8 +24,9 @@ test.each([
     isStray: false,
   },
 ])('a second tap $second is stray: $isStray', ({ control, afterMs, tap, isStray }) => {
-  jest.advanceTimersByTime(10_000);
+  jest.spyOn(performance, 'now').mockImplementation(() => now);
+  now += 10_000;
   expect(isStrayTap('a', HERE)).toBe(false);
-  jest.advanceTimersByTime(afterMs);
+  now += afterMs;
   expect(isStrayTap(control, tap)).toBe(isStray);
 });

@@ -65,6 +65,7 @@ test('a tap too many on a finished item does not count for the next', async ({ p
   const counter = (slug) => button(page.getByTestId(`item-morning:${slug}`), /^(Count|Done)/);
   await button(page, 'Begin').click();
   await expect(button(page, 'Begin')).not.toBeInViewport();
+  await expect(page.getByTestId('item-morning:ayat-al-kursi').locator('canvas').first()).toBeVisible();
   // Each card in turn has its Arabic here.
   await page.mouse.click(195, 300);
   await page.waitForTimeout(200);

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import type { PlannedReminder } from '@/domain/prayer/reminder-plan';
-import { placeName, prayerAtTime, timeName } from '../prayer/names';
+import { prayerAtTime, timeName } from '../prayer/names';
 import { getPlace } from '../prayer/place';
 
 export function wordReminder({ kind, at, isEstimated }: PlannedReminder): Readonly<{ title: string; body: string }> {
@@ -14,12 +14,12 @@ export function wordReminder({ kind, at, isEstimated }: PlannedReminder): Readon
     case 'last-notice':
       return { title: t`Your reminders are about to stop`, body: t`Open the app to set them for another week.` };
     default: {
-      // The time and the place are stated, so that a reminder that comes late, or after a journey, misleads nobody.
-      const here = getPlace()!;
-      const [prayer, place] = [timeName(kind), placeName(here)];
+      // The time is stated, so that a reminder that the system delays misleads nobody. The place is not, since the
+      // system may back reminders up or show them on other devices.
+      const prayer = timeName(kind);
       return {
-        title: prayerAtTime({ prayer: kind, at, isEstimated }, here.timeZone),
-        body: t`It is time for ${prayer} in ${place}.`,
+        title: prayerAtTime({ prayer: kind, at, isEstimated }, getPlace()!.timeZone),
+        body: t`It is time for ${prayer}.`,
       };
     }
   }

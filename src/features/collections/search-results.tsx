@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useMemo, type ReactNode } from 'react';
+import { memo, useDeferredValue, useMemo, type ReactNode } from 'react';
 import { itemFinder } from '@/domain/collections/find-items';
 import type { CollectionItem } from '@/domain/collections/item';
 import { StateMessage } from '@/ui/state-message';
@@ -8,10 +8,9 @@ import { COLLECTION_LABELS, OCCASION_LABELS } from './collection-labels';
 import { ItemList } from './item-list';
 import { itemTitle } from './item-wording';
 
-export function SearchResults({
-  items,
-  query,
-}: Readonly<{ items: readonly CollectionItem[]; query: string }>): ReactNode {
+type Props = Readonly<{ items: readonly CollectionItem[]; query: string }>;
+
+const Found = memo(function Found({ items, query }: Props): ReactNode {
   const { t } = useLingui();
   const find = useMemo(
     () =>
@@ -33,4 +32,10 @@ export function SearchResults({
       message={t`Try an occasion, such as travel, or a word in Arabic or English.`}
     />
   );
+});
+
+/** The results follow the keys, and yield to the next. */
+export function SearchResults({ items, query }: Props): ReactNode {
+  const answered = useDeferredValue(query, '');
+  return answered !== '' && <Found items={items} query={answered} />;
 }

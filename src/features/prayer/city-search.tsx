@@ -6,6 +6,7 @@ import type { Place } from '@/domain/prayer/place';
 import { useCached } from '@/services/lazy-cache';
 import { cityList } from '@/services/prayer/cities';
 import { coordinatesText } from '@/services/prayer/names';
+import { InTurn } from '@/ui/in-turn';
 import { Loading } from '@/ui/loading';
 import { Row } from '@/ui/row';
 import { SearchField } from '@/ui/search-field';
@@ -43,12 +44,13 @@ export function CitySearch(): ReactNode {
         )}
       </View>
       {found.map((city, index) => (
-        <Row
-          key={index}
-          title={city.name}
-          subtitle={`${list?.countries[city.country]} · ${coordinatesText(city)}`}
-          onPress={() => choose(city)}
-        />
+        <InTurn key={index}>
+          <Row
+            title={city.name}
+            subtitle={`${list?.countries[city.country]} · ${coordinatesText(city)}`}
+            onPress={() => choose(city)}
+          />
+        </InTurn>
       ))}
     </Section>
   );

@@ -1,7 +1,14 @@
 import { pageInView, pixelsOf } from './support/reader';
 import { button, expect, test } from './support/test';
 
-test('the old page stays up until one that is slow to come can be drawn', async ({ page, server }) => {
+const opacityOf = (page, number) =>
+  page.getByTestId(`mushaf-page-${number}`).evaluate((view) => {
+    let opacity = 1;
+    for (; view; view = view.parentElement) opacity *= getComputedStyle(view).opacity;
+    return opacity;
+  });
+
+test('the old page stays up, dimmed, until one that is slow to come can be drawn', async ({ page, server }) => {
   await page.goto('/page/10');
   await pageInView(page, 10);
   const held = [];
@@ -11,10 +18,12 @@ test('the old page stays up until one that is slow to come can be drawn', async 
   await page.keyboard.press('Enter');
   await expect(page).toHaveURL('/page/300');
   await expect(page.getByTestId('mushaf-page-10')).toBeInViewport({ ratio: 0.99 });
+  await expect.poll(() => opacityOf(page, 10)).toBeLessThan(0.5);
 
   server.intercept = () => false;
   for (const [request, response] of held) server.serve(request, response);
   await expect(page.getByTestId('mushaf-page-300')).toBeInViewport({ ratio: 0.99 });
+  expect(await opacityOf(page, 300)).toBe(1);
 });
 
 test('after turns too quick to draw, a canvas that was used again holds its own page', async ({ page }) => {

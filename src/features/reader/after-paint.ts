@@ -10,9 +10,9 @@ export function afterPaint(work: () => void, restMs = 0): () => void {
   };
 }
 
-/** A value one frame late, for what may wait until the page itself has been shown. */
-export function useAfterPaint<T>(value: T): T {
+/** A value a frame and `restMs` late, for what may wait until the page itself has been shown. */
+export function useAfterPaint<T>(value: T, restMs = 4): T {
   const [shown, setShown] = useState(value);
-  useEffect(() => afterPaint(() => setShown(value), 4), [value]);
+  useEffect(() => afterPaint(() => setShown(value), restMs), [value, restMs]);
   return shown;
 }

@@ -5,9 +5,9 @@ import BookText from 'lucide-react-native/icons/book-text';
 import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { AYAH_COUNT, ayahsIn, FIRST_AYAH, type AyahId } from '@/domain/quran/ayah';
 import { pageOf } from '@/domain/quran/pages';
+import { useArabicSize } from '@/parts/use-arabic-size';
 import { useCached } from '@/services/lazy-cache';
 import { usePageData, useTypeface } from '@/services/mushaf';
-import { arabicSizeAtom } from '@/services/text-size';
 import { activeTranslationAtom, translationTexts } from '@/services/translations';
 import { List, type ListRef } from '@/ui/list';
 import { Loading } from '@/ui/loading';
@@ -28,7 +28,7 @@ function ScrollingAyahs({ ayah, isTranslated, aids, onScrollTo }: Props): ReactN
   const list = useRef<ListRef>(null);
   const [openedAt] = useState(ayah);
   const shown = useRef({ ayah: undefined as AyahId | undefined, settlesAt: Infinity });
-  const size = useAtomValue(arabicSizeAtom);
+  const size = useArabicSize();
 
   useEffect(() => {
     if (shown.current.ayah === ayah) return;

@@ -18,7 +18,7 @@ import { useShortcuts } from '@/parts/use-shortcuts';
 import { loadPage } from '@/services/mushaf';
 import { Directed } from '@/ui/directed';
 import { useReducedMotion } from '@/ui/use-reduced-motion';
-import { afterPaint } from './after-paint';
+import { afterPaint, useAfterPaint } from './after-paint';
 import { PageGestures } from './page-gestures';
 import { GLIDE_MS, PageMotion } from './page-motion';
 import type { ReadingAids } from './reading-aids';
@@ -43,6 +43,7 @@ type Props = Readonly<{
 const DOUBLE_TAP_ZOOM = 2;
 const PAGES_READ_AHEAD = 4;
 const REST_MS = 30;
+const OVERDUE_MS = 150;
 
 function readAround(page: PageNumber): void {
   for (const near of [page - PAGES_READ_AHEAD, page + PAGES_READ_AHEAD].map(toPageNumber)) {
@@ -62,6 +63,9 @@ export function Pager({ page, expected, arrangement, aids, onTurn, onTap, onShow
   const [wasSwiped, setSwiped] = useState(false);
   const { sheet, slots, layouts, report } = useDrawnSheets(page, expected, arrangement, wasSwiped ? GLIDE_MS : REST_MS);
   useEffect(() => (wasSwiped ? afterPaint(() => setSwiped(false), GLIDE_MS) : undefined), [wasSwiped, sheet]);
+  // A page that stays up for long is dimmed, so that nobody takes it for the one that the header names.
+  const isBehind = !pagesOnSheet(sheet, arrangement).includes(page);
+  const isOverdue = useAfterPaint(isBehind, OVERDUE_MS) && isBehind;
   const hasDrawn = layouts.size > 0;
   useEffect(() => (hasDrawn ? afterPaint(onShown) : undefined), [hasDrawn, onShown]);
   const dragAxis = useRef<'turn' | 'pan'>(undefined);
@@ -128,7 +132,7 @@ export function Pager({ page, expected, arrangement, aids, onTurn, onTap, onShow
     [slots, arrangement, aids, report, motion],
   );
   return (
-    <Directed direction="ltr" style={styles.fill}>
+    <Directed direction="ltr" style={[styles.fill, isOverdue && styles.dimmed]}>
       <InViewContext value={inView}>
         <PageGestures
           onDrag={drag}
@@ -149,4 +153,4 @@ export function Pager({ page, expected, arrangement, aids, onTurn, onTap, onShow
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({ fill: { flex: 1 }, dimmed: { opacity: 0.3 } });

@@ -1,12 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
-import { useAtomValue } from 'jotai';
 import { memo, type ReactNode } from 'react';
 import type { AyahId } from '@/domain/quran/ayah';
 import { excerptAround } from '@/domain/search/excerpt';
 import type { Marking } from '@/parts/bands';
 import { QuranText } from '@/parts/quran-text';
+import { useArabicSize } from '@/parts/use-arabic-size';
 import { useAyahData } from '@/services/mushaf';
-import { arabicSizeAtom } from '@/services/text-size';
 import { Text } from '@/ui/text';
 import type { Result } from './use-search';
 
@@ -18,7 +17,7 @@ export type Hit = Readonly<{ ayah: AyahId; result?: Result }>;
 /** An ayah with the words that a result matched or, with no result, the whole of it. */
 export const HitArabic = memo(function HitArabic({ ayah, result }: Hit): ReactNode {
   const { t } = useLingui();
-  const size = Math.round(useAtomValue(arabicSizeAtom) * SIZE_SHARE);
+  const size = Math.round(useArabicSize() * SIZE_SHARE);
   const data = useAyahData(ayah);
   const words = result?.source === 'quran' ? result.wordsIn(ayah).map((word) => word + 1) : [];
   const excerpt = result && data && excerptAround(words, data.forms.length - 1);

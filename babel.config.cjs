@@ -1,5 +1,6 @@
 module.exports = (api) => ({
-  presets: ['babel-preset-expo'],
+  // Nothing runs a worklet, so the libraries' worklets need no second copy as text.
+  presets: [['babel-preset-expo', { worklets: false, reanimated: false }]],
   plugins: [
     // English stays in the code, so it needs no catalogue and is split by route with the rest.
     ['@lingui/babel-plugin-lingui-macro', { stripMessageField: false }],

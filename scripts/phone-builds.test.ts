@@ -1,14 +1,7 @@
-import { execFile } from 'node:child_process';
 import { cpSync, mkdirSync, readdirSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { join, resolve } from 'node:path';
-import { promisify } from 'node:util';
-
-const expo = (cwd, command) =>
-  promisify(execFile)(process.execPath, [resolve('node_modules/expo/bin/cli'), ...command.split(' ')], {
-    cwd,
-    env: { ...process.env, NODE_ENV: undefined, CI: '1', EXPO_OFFLINE: '1' },
-    maxBuffer: 2 ** 26,
-  });
+import { expo, exportPhone } from '../bench/phones/export';
+import { launch } from '../bench/phones/launch';
 
 describe('the native projects that prebuild writes', () => {
   const project = resolve('.build/prebuild');
@@ -78,23 +71,32 @@ describe('the native projects that prebuild writes', () => {
   });
 });
 
-test(
-  'both phone bundles export, with the Quran in them and WatermelonDB on our driver',
+// Hermes' compiler has no build for Linux on Arm.
+const FORM = process.platform === 'linux' && process.arch === 'arm64' ? 'javascript' : 'bytecode';
+
+test.for(['android', 'ios'])(
+  'the %s bundle has the Quran and WatermelonDB on our driver, and neither Reanimated nor a font that is not ours',
   { timeout: 600_000 },
-  async () => {
-    const folder = '.build/phones';
-    // Hermes' compiler has no build for Linux on Arm.
-    const flags = process.platform === 'linux' && process.arch === 'arm64' ? ' --no-bytecode' : '';
-    await expo('.', `export --platform android --platform ios --output-dir ${folder}${flags}`);
-    const { fileMetadata } = JSON.parse(readFileSync(join(folder, 'metadata.json'), 'utf8'));
-    const mushafFiles = readdirSync('assets/content/mushaf').filter((name) => name.endsWith('.dat'));
-    for (const { bundle, assets } of [fileMetadata.android, fileMetadata.ios]) {
-      const code = readFileSync(join(folder, bundle), 'latin1');
-      expect([code.includes('The SQLite dispatcher has no'), code.includes('WMDatabaseJSIBridge')]).toEqual([
-        true,
-        false,
-      ]);
-      expect(assets.filter(({ ext }) => ext === 'dat').length).toBeGreaterThan(mushafFiles.length + 10);
-    }
+  async (platform) => {
+    const { bundle, assets } = await exportPhone(platform, FORM);
+    const code = readFileSync(bundle, 'latin1');
+    const marks = [
+      'The SQLite dispatcher has no',
+      'WMDatabaseJSIBridge',
+      '__reanimatedModuleProxy',
+      '__workletsModuleProxy',
+    ];
+    expect(marks.filter((mark) => code.includes(mark))).toEqual(['The SQLite dispatcher has no']);
+
+    const shipped = (type) => assets.filter(({ ext }) => ext === type).length;
+    const built = (folder, type) =>
+      readdirSync(folder, { recursive: true }).filter((name) => name.endsWith(`.${type}`)).length;
+    expect(shipped('dat')).toBeGreaterThan(built('assets/content/mushaf', 'dat') + 10);
+    expect(shipped('ttf')).toBe(built('assets/content', 'ttf'));
   },
 );
+
+// Only this loads the real Skia and Gesture Handler as a phone does, without Reanimated.
+test('the exported JavaScript gets as far as a drawn page', { timeout: 600_000 }, async () => {
+  await launch(await exportPhone('android', 'javascript'), '/page/250', 'mushaf-page-250');
+});

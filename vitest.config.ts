@@ -7,6 +7,7 @@ export default defineConfig({
   resolve: { alias: { '@': folder('src'), '@content': folder('assets/content'), '@test': folder('test') } },
   test: {
     globals: true,
+    maxWorkers: '100%',
     setupFiles: ['test/vitest-set-up.ts'],
     testTimeout: 120_000,
     hookTimeout: 300_000,

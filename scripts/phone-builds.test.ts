@@ -71,32 +71,42 @@ describe('the native projects that prebuild writes', () => {
   });
 });
 
-// Hermes' compiler has no build for Linux on Arm.
-const FORM = process.platform === 'linux' && process.arch === 'arm64' ? 'javascript' : 'bytecode';
+// An export takes a minute or two, so each platform gets one. Hermes' compiler has no build for Linux on Arm.
+const FORMS = {
+  android: 'plain',
+  ios: process.platform === 'linux' && process.arch === 'arm64' ? 'plain' : 'bytecode',
+};
 
-test.for(['android', 'ios'])(
-  'the %s bundle has the Quran and WatermelonDB on our driver, and neither Reanimated nor a font that is not ours',
-  { timeout: 600_000 },
-  async (platform) => {
-    const { bundle, assets } = await exportPhone(platform, FORM);
-    const code = readFileSync(bundle, 'latin1');
-    const marks = [
-      'The SQLite dispatcher has no',
-      'WMDatabaseJSIBridge',
-      '__reanimatedModuleProxy',
-      '__workletsModuleProxy',
-    ];
-    expect(marks.filter((mark) => code.includes(mark))).toEqual(['The SQLite dispatcher has no']);
+describe('the bundles that export writes', () => {
+  const exported = {};
+  beforeAll(async () => {
+    for (const [platform, form] of Object.entries(FORMS)) exported[platform] = await exportPhone(platform, form);
+  }, 900_000);
 
-    const shipped = (type) => assets.filter(({ ext }) => ext === type).length;
-    const built = (folder, type) =>
-      readdirSync(folder, { recursive: true }).filter((name) => name.endsWith(`.${type}`)).length;
-    expect(shipped('dat')).toBeGreaterThan(built('assets/content/mushaf', 'dat') + 10);
-    expect(shipped('ttf')).toBe(built('assets/content', 'ttf'));
-  },
-);
+  test.for(['android', 'ios'])(
+    '%s has the Quran and WatermelonDB on our driver, and neither Reanimated nor a font that is not ours',
+    (platform) => {
+      const { bundle, assets } = exported[platform];
+      const code = readFileSync(bundle, 'latin1');
+      const marks = [
+        'The SQLite dispatcher has no',
+        'WMDatabaseJSIBridge',
+        '__reanimatedModuleProxy',
+        '__workletsModuleProxy',
+      ];
+      expect(marks.filter((mark) => code.includes(mark))).toEqual(['The SQLite dispatcher has no']);
 
-// Only this loads the real Skia and Gesture Handler as a phone does, without Reanimated.
-test('the exported JavaScript gets as far as a drawn page', { timeout: 600_000 }, async () => {
-  await launch(await exportPhone('android', 'javascript'), '/page/250', 'mushaf-page-250');
+      const shipped = (type) => assets.filter(({ ext }) => ext === type).length;
+      const built = (folder, type) =>
+        readdirSync(folder, { recursive: true }).filter((name) => name.endsWith(`.${type}`)).length;
+      expect(shipped('dat')).toBeGreaterThan(built('assets/content/mushaf', 'dat') + 10);
+      expect(shipped('ttf')).toBe(built('assets/content', 'ttf'));
+    },
+  );
+
+  // Only this loads the real Skia and Gesture Handler as a phone does, without Reanimated.
+  test('a linked page is drawn with less than half of the modules evaluated', async () => {
+    const modules = await launch(exported.android, '/page/250', 'mushaf-page-250');
+    expect(modules.filter(({ isEvaluated }) => isEvaluated).length).toBeLessThan(modules.length / 2);
+  });
 });

@@ -1,4 +1,3 @@
-import './device/random-values';
 import './services/messages';
 import './background-tasks';
 import 'expo-router/entry';

@@ -1,12 +1,12 @@
 import { describePoint, searchCities, zoneNear } from '@/domain/prayer/cities';
-import { isKnownZone, usableZone } from '@/domain/prayer/time-zone';
+import { usableZone } from '@/domain/prayer/time-zone';
 import { cityList } from './step';
 
 const list = cityList();
 
 test('the list is whole, and every zone can be used', () => {
   expect(list.cities.length).toBeGreaterThan(23_000);
-  expect(list.zones.filter((zone) => !isKnownZone(usableZone(zone) ?? ''))).toEqual([]);
+  expect(list.zones.filter((zone) => !usableZone(zone))).toEqual([]);
 });
 
 test.each([

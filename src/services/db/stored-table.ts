@@ -66,7 +66,8 @@ export function storedTable<T extends Table>(table: T): StoredTable<RowOf<T>> {
     (get) => get(loadedAtom)[table.name] as readonly RowOf<T>[] | undefined,
     () => {},
   );
-  rowsAtom.onMount = () => void all();
+  // In a task of its own, or a phone would load the database's code before it draws the screen that asks.
+  rowsAtom.onMount = () => void setTimeout(all);
   return {
     rowsAtom,
     all,

@@ -3,6 +3,9 @@ import { compileMessage } from '@lingui/message-utils/compileMessage';
 import 'react-native-gesture-handler/jestSetup';
 import { FAKED_ADAPTERS } from './device-fakes';
 
+// React notes a stack for every element that it makes, and jest's own limit is 100 frames.
+Error.stackTraceLimit = 20;
+
 for (const adapter of FAKED_ADAPTERS) jest.mock(adapter);
 
 jest.mock('expo-sqlite', () => require('./fake-expo-sqlite'));

@@ -32,6 +32,19 @@ test('the first screen is made in one go, and later ones part by part from the t
   expect(steps).toEqual(['made a', 'shown a', 'made b', 'shown b', 'made c', 'shown c']);
 });
 
+test('small parts share a turn', () => {
+  render(PARTS);
+  steps = [];
+  render(
+    <EachInTurn share={1 / 2}>
+      {['a', 'b', 'c'].map((name) => (
+        <Part key={name} name={name} />
+      ))}
+    </EachInTurn>,
+  );
+  expect(steps).toEqual(['made a', 'made b', 'shown a', 'shown b', 'made c', 'shown c']);
+});
+
 test('a part that leaves as its turn comes holds up no other', () => {
   function Changing() {
     const [hasLeft, setLeft] = useState(false);

@@ -1,39 +1,51 @@
-import { Children, startTransition, useEffect, useLayoutEffect, useReducer, type ReactNode } from 'react';
+import { Children, startTransition, useEffect, useLayoutEffect, useReducer, useState, type ReactNode } from 'react';
 
-const waiting: (() => void)[] = [];
-/** Parts within the one that has just been shown go ahead of those after it, so a screen fills from the top. */
+type Part = Readonly<{ come: () => void; share: number }>;
+
+const waiting: Part[] = [];
+/** Parts within those that have just been shown go ahead of the ones after them, so a screen fills from the top. */
 let joinAt = 0;
 /** The app's first screen has nothing to hold up, and is quickest made in one go. */
 let isStarting = true;
 
 function callNext(): void {
   joinAt = 0;
-  if (waiting[0]) startTransition(waiting[0]);
+  let taken = 0;
+  for (const { come, share } of waiting) {
+    taken += share;
+    if (taken > 1) return;
+    startTransition(come);
+  }
 }
+
+type Props = Readonly<{
+  children: ReactNode;
+  /** How much of a turn the part takes, up to 1. Small parts share one, since each turn costs a layout. */
+  share?: number;
+  meanwhile?: () => ReactNode;
+}>;
 
 /**
  * Leaves its children out until the parts before it have been shown. A screen that is made in one go holds up touches
- * and animation for its whole length; made part by part, it never does for long. A fast device fits many in a frame.
+ * and animation for its whole length; made part by part, it never does for long.
  */
-export function InTurn({
-  children,
-  meanwhile,
-}: Readonly<{ children: ReactNode; meanwhile?: () => ReactNode }>): ReactNode {
-  const [hasCome, come] = useReducer(() => true, isStarting);
+export function InTurn({ children, share = 1, meanwhile }: Props): ReactNode {
+  const [hasCome, come] = useReducer(() => true, isStarting || !children);
+  const [part] = useState({ come, share });
   useLayoutEffect(() => {
     if (hasCome) return;
-    waiting.splice(joinAt++, 0, come);
-    return () => void waiting.splice(waiting.indexOf(come), 1);
-  }, [hasCome]);
+    waiting.splice(joinAt++, 0, part);
+    return () => void waiting.splice(waiting.indexOf(part), 1);
+  }, [hasCome, part]);
   useEffect(() => {
     isStarting = false;
     if (hasCome) return;
-    if (waiting[0] === come) callNext();
+    if (waiting[0] === part) callNext();
     return callNext;
-  }, [hasCome]);
+  }, [hasCome, part]);
   return hasCome ? children : meanwhile?.();
 }
 
-export function EachInTurn({ children }: Readonly<{ children: ReactNode }>): ReactNode {
-  return Children.map(children, (child) => <InTurn>{child}</InTurn>);
+export function EachInTurn({ children, share }: Omit<Props, 'meanwhile'>): ReactNode {
+  return Children.map(children, (child) => <InTurn share={share}>{child}</InTurn>);
 }

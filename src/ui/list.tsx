@@ -13,12 +13,15 @@ type Props<Item> = LegendListProps<Item> &
     rowsAtOnce?: number;
   };
 
+const DP_IN_A_TURN = 300;
+
 /** A virtualised list in the readable column, for a `Screen` with `scroll={false}`. */
 export function List<Item>({ ref, renderItem, rowsAtOnce = 0, ...props }: Props<Item>): ReactNode {
   const list = useRef<ListRef>(null);
   useImperativeHandle(ref, () => list.current!, []);
   const margin = Math.max(0, (useWindowDimensions().width - COLUMN_WIDTH) / 2);
   const column = { paddingLeft: margin, paddingRight: margin, paddingBottom: space.xl };
+  const share = Math.min(1, props.estimatedItemSize / DP_IN_A_TURN);
   const heightOf = (index: number): number => list.current?.getState().sizeAtIndex(index) ?? props.estimatedItemSize;
   return (
     <LegendList
@@ -31,7 +34,9 @@ export function List<Item>({ ref, renderItem, rowsAtOnce = 0, ...props }: Props<
         row.index < rowsAtOnce ? (
           renderItem(row)
         ) : (
-          <InTurn meanwhile={() => <View style={{ height: heightOf(row.index) }} />}>{renderItem(row)}</InTurn>
+          <InTurn share={share} meanwhile={() => <View style={{ height: heightOf(row.index) }} />}>
+            {renderItem(row)}
+          </InTurn>
         )
       }
       style={StyleSheet.flatten([styles.list, props.style])}

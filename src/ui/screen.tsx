@@ -48,7 +48,7 @@ export function Screen({ title, isRoot, actions, pinned, scroll = true, children
       <InTurn>
         {scroll ? (
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.column, styles.content]}>
-            <EachInTurn>{children}</EachInTurn>
+            <EachInTurn share={1 / 2}>{children}</EachInTurn>
           </ScrollView>
         ) : (
           <View style={styles.fill}>{children}</View>

@@ -44,7 +44,7 @@ export function CitySearch(): ReactNode {
         )}
       </View>
       {found.map((city, index) => (
-        <InTurn key={index}>
+        <InTurn key={index} share={1 / 5}>
           <Row
             title={city.name}
             subtitle={`${list?.countries[city.country]} · ${coordinatesText(city)}`}

@@ -40,7 +40,7 @@ function DayBlock({ timetable, day, today }: Omit<Props, 'days'> & Readonly<{ da
 export function MonthDays({ timetable, days, today }: Props): ReactNode {
   return (
     <View role="list">
-      <EachInTurn>
+      <EachInTurn share={1 / 4}>
         {days.map((day, index) => (
           <DayBlock key={index} timetable={timetable} day={day} today={today} />
         ))}

@@ -89,7 +89,7 @@ export function MonthTable({ timetable, days, today, width }: Props): ReactNode 
               </Text>
             ))}
           </View>
-          <EachInTurn>
+          <EachInTurn share={1 / 4}>
             {days.map((day, index) => (
               <DayRow key={index} timetable={timetable} day={day} today={today} mostScale={mostScale} />
             ))}

@@ -52,7 +52,7 @@ function PrayerDay({ place }: Readonly<{ place: Place }>): ReactNode {
     <ClockTime at={at} isEstimated={night.isEstimated} timeZone={place.timeZone} />
   );
   return (
-    <EachInTurn>
+    <EachInTurn share={1 / 2}>
       <CountdownCard place={place} next={next} now={now} />
       <Section footer={estimateReason(timetable.on(day).estimated)}>
         <PeriodBar

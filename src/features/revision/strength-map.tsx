@@ -24,7 +24,7 @@ export function StrengthMap({ strengths, onOpen }: Props): ReactNode {
   return (
     <>
       <View style={styles.map}>
-        <EachInTurn>
+        <EachInTurn share={1 / 5}>
           {PAGES_BY_JUZ.map((pages, index) => {
             const known = pages.flatMap((page) => strengths.get(page) ?? []);
             const counts = [

@@ -44,9 +44,24 @@ export const loadBookmarks = async (): Promise<Bookmark[]> => (await table.all()
 
 export const saveBookmark = (bookmark: Bookmark): Promise<boolean> => table.put([toBookmarkRow(bookmark)]);
 
+/** A double tap too slow to be ignored lands on the row that has moved up, so one Undo brings back both. */
+const DOUBLE_TAP_MS = 1000;
+let lastRemoval = { at: 0, rows: [] as readonly Row[] };
+
 export async function removeBookmark(bookmark: Bookmark): Promise<boolean> {
   if (!(await table.remove([bookmarkId(bookmark)]))) return false;
-  showNotice({ message: t`Bookmark removed`, action: { label: t`Undo`, run: () => void saveBookmark(bookmark) } });
+  const row = toBookmarkRow(bookmark);
+  const earlier = Math.abs(Date.now() - lastRemoval.at) < DOUBLE_TAP_MS ? lastRemoval.rows : [];
+  const rows = [...earlier.filter(({ id }) => id !== row.id), row];
+  lastRemoval = { at: Date.now(), rows };
+  const undo = (): void => {
+    lastRemoval = { at: 0, rows: [] };
+    void table.put(rows);
+  };
+  showNotice({
+    message: rows.length > 1 ? t`Bookmarks removed` : t`Bookmark removed`,
+    action: { label: t`Undo`, run: undo },
+  });
   return true;
 }
 

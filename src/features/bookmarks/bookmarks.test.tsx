@@ -3,15 +3,33 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 const rows = () => screen.queryAllByTestId(/^bookmark-\d/);
 
-test('a double tap deletes one bookmark, and not the one that takes its place', async () => {
+afterEach(() => jest.restoreAllMocks());
+
+test('Undo brings back two quick deletions but only the last of two slow ones, and a double tap deletes one', async () => {
   await reinstallApp('/bookmarks');
   const { toggleBookmark } = require('@/services/bookmarks');
   for (const ayah of [1, 2, 3]) await act(() => toggleBookmark({ kind: 'ayah', ayah }));
   await settle();
+  const start = Date.now();
+  const clock = jest.spyOn(Date, 'now');
+  async function deleteAt(ms) {
+    clock.mockReturnValue(start + ms);
+    await press(/^Delete/);
+  }
+
+  await deleteAt(0);
+  await deleteAt(200);
+  expect(rows()).toHaveLength(1);
+  await press('Undo');
+  expect(rows()).toHaveLength(3);
+
+  await deleteAt(2000);
+  await deleteAt(4000);
+  await press('Undo');
+  expect(rows()).toHaveLength(2);
+
   for (const button of screen.getAllByRole('button', { name: /^Delete/ }))
     fireEvent.press(button, { nativeEvent: { pageX: 360, pageY: 100 } });
   await settle();
-  expect(rows()).toHaveLength(2);
-  await press('Undo');
-  expect(rows()).toHaveLength(3);
+  expect(rows()).toHaveLength(1);
 });

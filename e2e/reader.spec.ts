@@ -23,9 +23,11 @@ test('pages turn onward to the left by key, button and swipe, and a reload stays
   expect(await inkOn(page, 12)).toBeGreaterThan(0.04);
 });
 
-test('a wide screen shows two pages, the odd one on the right, and turns by two', async ({ page }) => {
-  await page.setViewportSize({ width: 1280, height: 800 });
+test('a screen turned on its side shows two pages, the odd one on the right, and turns by two', async ({ page }) => {
   await page.goto('/page/602');
+  await expect(page.locator('canvas')).toHaveCount(3);
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await pageInView(page, 601);
   await pageInView(page, 602);
   const [odd, even] = await Promise.all(
     [601, 602].map((number) => page.getByTestId(`mushaf-page-${number}`).boundingBox()),

@@ -111,7 +111,8 @@ export function Pager({ page, expected, arrangement, aids, onTurn, onTap, onShow
     dragAxis.current = undefined;
     if (wasPanning) return motion.panBy({ x: velocity.x * 0.15, y: velocity.y * 0.15 }, arrangement, glides);
     const step = turnOfSwipe(total.x, velocity.x, room.width);
-    if (step === 0 || sheet + step < 0 || sheet + step >= count) return motion.slideTo(sheet * room.width, glides);
+    if (step === 0 || isBehind || sheet + step < 0 || sheet + step >= count)
+      return motion.slideTo(sheet * room.width, glides);
     setSwiped(glides);
     onTurn(step);
   }

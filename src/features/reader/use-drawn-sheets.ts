@@ -63,5 +63,10 @@ export function useDrawnSheets(
   useEffect(() => {
     if (next !== undefined) return afterPaint(() => setSlots((now) => withSheet(now, next, near)), restMs);
   }, [next, near, restMs]);
-  return { sheet, slots, layouts, report };
+  // Turning the device from single pages to spreads halves the count.
+  const inBook = useMemo(
+    () => slots.map((held) => (held !== undefined && held < count ? held : undefined)),
+    [slots, count],
+  );
+  return { sheet, slots: inBook, layouts, report };
 }

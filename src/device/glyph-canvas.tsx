@@ -1,5 +1,5 @@
 import { Canvas, createPicture, Picture, Skia, useCanvasRef, type SkTypeface } from '@shopify/react-native-skia';
-import { useEffect, useLayoutEffect, useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { AppState, PixelRatio, View } from 'react-native';
 import { pixelsPerDp, type Drawing } from '@/domain/mushaf/drawing';
 import { paintSkia } from './paint-skia';
@@ -18,7 +18,7 @@ type Props = Readonly<{
   drawing: Drawing;
   /** The zoom at which the canvas is shown, and at which it is to look sharp. */
   zoom?: number;
-  /** Called once `drawing` shows. Until then the web's canvas keeps its last picture. */
+  /** Called once `drawing` shows. Until then the canvas keeps its last picture. */
   onDrawn?: () => void;
 }>;
 
@@ -34,7 +34,11 @@ export function GlyphCanvas({ font, drawing, zoom = 1, onDrawn }: Props): ReactN
     [font, drawing, scale],
   );
 
-  useLayoutEffect(() => onDrawn?.(), [picture, onDrawn]);
+  // Skia takes the picture in a render of its own, after this one.
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => onDrawn?.());
+    return () => cancelAnimationFrame(frame);
+  }, [picture, onDrawn]);
 
   // A surface can come back empty from the background.
   const canvas = useCanvasRef();

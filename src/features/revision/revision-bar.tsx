@@ -76,7 +76,8 @@ export function RevisionBar({ onSheet, jumpTo, hideAgain }: Props): ReactNode {
         {current &&
           GRADES.map((given) => (
             <Button
-              key={given}
+              // New buttons for each page, so that a double tap does not grade the next one too.
+              key={`${current.page} ${given}`}
               kind="secondary"
               label={t(GRADE_NAMES[given])}
               style={styles.button}

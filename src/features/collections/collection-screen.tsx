@@ -3,10 +3,9 @@ import { router } from 'expo-router';
 import ALargeSmall from 'lucide-react-native/icons/a-large-small';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useMemo, useState, type ReactNode } from 'react';
-import { itemsOf, type CollectionId, type CollectionItem } from '@/domain/collections/item';
+import { useState, type ReactNode } from 'react';
+import type { CollectionId, CollectionItem } from '@/domain/collections/item';
 import { isSittingId } from '@/domain/collections/sitting';
-import { useItems } from '@/services/collections/items';
 import { IconButton } from '@/ui/icon-button';
 import { Loading } from '@/ui/loading';
 import { Screen } from '@/ui/screen';
@@ -20,6 +19,7 @@ import { NamesGrid } from './names-grid';
 import { RabbanaList } from './rabbana-list';
 import { SearchResults } from './search-results';
 import { SittingList } from './sitting-list';
+import { useCollection } from './use-collection';
 
 function listOf(collection: CollectionId, items: readonly CollectionItem[]): ReactNode {
   if (isSittingId(collection)) return <SittingList sitting={collection} items={items} />;
@@ -37,8 +37,7 @@ function listOf(collection: CollectionId, items: readonly CollectionItem[]): Rea
 
 export function CollectionScreen({ collection }: Readonly<{ collection: CollectionId }>): ReactNode {
   const { t } = useLingui();
-  const all = useItems();
-  const items = useMemo(() => all && itemsOf(all, collection), [all, collection]);
+  const items = useCollection(collection);
   const [query, setQuery] = useState<string>();
   const isSearching = query !== undefined;
   return (

@@ -6,6 +6,7 @@ import type { CollectionItem } from '@/domain/collections/item';
 import { trackAtom } from '@/services/player/track';
 import { Button } from '@/ui/button';
 import type { ListRef } from '@/ui/list';
+import { Loading } from '@/ui/loading';
 import { useReducedMotion } from '@/ui/use-reduced-motion';
 import { CollectionIntro } from './collection-intro';
 import { ItemList } from './item-list';
@@ -24,6 +25,7 @@ export function RabbanaList({ items }: Readonly<{ items: readonly CollectionItem
     if (index !== undefined) void list.current?.scrollToIndex({ index, animated });
   }, [index, animated]);
 
+  if (audio === undefined) return <Loading />;
   const reciter = audio?.reciterName;
   const detail = audio === null ? t`This build has no recitation.` : reciter && t`Recited by ${reciter}`;
   return (

@@ -49,6 +49,16 @@ test('the same ayah stays through changes of view and of the window’s size', a
   await expect(page).toHaveURL(/\/page\/8\?ayah=2(:|%3A)54$/);
 });
 
+test('the translation opens at the page’s first ayah, though the ones above it are short', async ({ page }) => {
+  // With the clock stopped, the list never makes up for rows that change their height.
+  await page.clock.setFixedTime(new Date('2027-04-09T08:30Z'));
+  await page.goto('/page/582');
+  await page.getByRole('switch', { name: 'Translation' }).click();
+  await expect(page.getByTestId('translation-78:4')).toBeVisible();
+  await page.waitForTimeout(500);
+  await expect(page.getByRole('img', { name: /^سورة/ }).last()).toBeInViewport({ ratio: 0.9 });
+});
+
 test('scrolling the translation moves the place that the page view returns to', async ({ page }) => {
   await page.goto('/page/603');
   await toggle(page);

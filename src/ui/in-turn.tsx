@@ -20,6 +20,7 @@ function callNext(): void {
 
 type Props = Readonly<{
   children: ReactNode;
+  atOnce?: boolean;
   /** How much of a turn the part takes, up to 1. Small parts share one, since each turn costs a layout. */
   share?: number;
   meanwhile?: () => ReactNode;
@@ -29,8 +30,8 @@ type Props = Readonly<{
  * Leaves its children out until the parts before it have been shown. A screen that is made in one go holds up touches
  * and animation for its whole length; made part by part, it never does for long.
  */
-export function InTurn({ children, share = 1, meanwhile }: Props): ReactNode {
-  const [hasCome, come] = useReducer(() => true, isStarting || !children);
+export function InTurn({ children, atOnce, share = 1, meanwhile }: Props): ReactNode {
+  const [hasCome, come] = useReducer(() => true, atOnce || isStarting || !children);
   const [part] = useState({ come, share });
   useLayoutEffect(() => {
     if (hasCome) return;
@@ -46,6 +47,6 @@ export function InTurn({ children, share = 1, meanwhile }: Props): ReactNode {
   return hasCome ? children : meanwhile?.();
 }
 
-export function EachInTurn({ children, share }: Omit<Props, 'meanwhile'>): ReactNode {
+export function EachInTurn({ children, share }: Pick<Props, 'children' | 'share'>): ReactNode {
   return Children.map(children, (child) => <InTurn share={share}>{child}</InTurn>);
 }

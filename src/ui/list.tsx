@@ -9,14 +9,14 @@ export type ListRef = LegendListRef;
 type Props<Item> = LegendListProps<Item> &
   Required<Pick<LegendListProps<Item>, 'renderItem' | 'estimatedItemSize'>> & {
     ref?: Ref<ListRef>;
-    /** So many of the first rows do not wait their turn. */
-    rowsAtOnce?: number;
+    /** Whether a row is made without waiting its turn. */
+    isAtOnce?: (index: number) => boolean;
   };
 
 const DP_IN_A_TURN = 300;
 
 /** A virtualised list in the readable column, for a `Screen` with `scroll={false}`. */
-export function List<Item>({ ref, renderItem, rowsAtOnce = 0, ...props }: Props<Item>): ReactNode {
+export function List<Item>({ ref, renderItem, isAtOnce, ...props }: Props<Item>): ReactNode {
   const list = useRef<ListRef>(null);
   useImperativeHandle(ref, () => list.current!, []);
   const margin = Math.max(0, (useWindowDimensions().width - COLUMN_WIDTH) / 2);
@@ -30,15 +30,15 @@ export function List<Item>({ ref, renderItem, rowsAtOnce = 0, ...props }: Props<
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       {...props}
-      renderItem={(row) =>
-        row.index < rowsAtOnce ? (
-          renderItem(row)
-        ) : (
-          <InTurn share={share} meanwhile={() => <View style={{ height: heightOf(row.index) }} />}>
-            {renderItem(row)}
-          </InTurn>
-        )
-      }
+      renderItem={(row) => (
+        <InTurn
+          atOnce={isAtOnce?.(row.index)}
+          share={share}
+          meanwhile={() => <View style={{ height: heightOf(row.index) }} />}
+        >
+          {renderItem(row)}
+        </InTurn>
+      )}
       style={StyleSheet.flatten([styles.list, props.style])}
       contentContainerStyle={StyleSheet.flatten([column, props.contentContainerStyle])}
     />

@@ -52,6 +52,8 @@ function ScrollingAyahs({ ayah, isTranslated, aids, onScrollTo }: Props): ReactN
       extraData={useMemo(() => [aids, isTranslated], [aids, isTranslated])}
       keyExtractor={String}
       renderItem={({ item }) => <AyahRow ayah={item} isTranslated={isTranslated} aids={aids} />}
+      // The rows down to the reader's place decide where the list stands, so they take their true heights at once.
+      isAtOnce={(index) => index < ayah}
       estimatedItemSize={(isTranslated ? 170 : 60) + (size * size) / 6}
       initialScrollIndex={{ index: openedAt - 1, viewOffset: PAST_THE_RULE }}
       onItemSizeChanged={keepSettling}

@@ -41,7 +41,7 @@ export const SearchResults = memo(function SearchResults({ query, onSuggest }: P
       keyExtractor={(_, index) => String(index)}
       renderItem={({ item }) => result && <HitRow ayah={item} result={result} />}
       estimatedItemSize={220}
-      rowsAtOnce={1}
+      isAtOnce={(index) => index === 0}
       drawDistance={60}
       maintainVisibleContentPosition={false}
       ItemSeparatorComponent={Divider}

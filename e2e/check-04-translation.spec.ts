@@ -59,6 +59,17 @@ test('the translation opens at the page’s first ayah, though the ones above it
   await expect(page.getByRole('img', { name: /^سورة/ }).last()).toBeInViewport({ ratio: 0.9 });
 });
 
+test('a screen opened from an ayah’s menu leaves the translation at its place', async ({ page }) => {
+  await page.goto('/page/1');
+  await page.getByRole('switch', { name: 'Translation' }).click();
+  await page.getByRole('button', { name: 'Menu of ayah 1:2' }).click();
+  await page.getByRole('button', { name: /^Similar ayahs/ }).click();
+  await expect(page.getByRole('heading', { name: 'Similar ayahs' })).toBeVisible();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await expect(page.getByTestId('translation-1:1')).toBeInViewport();
+  await expect(page.getByTestId('reader-header')).toContainText('Page 1 ·');
+});
+
 test('scrolling the translation moves the place that the page view returns to', async ({ page }) => {
   await page.goto('/page/603');
   await toggle(page);

@@ -40,6 +40,18 @@ test('the space bar counts once a press, also after a click on Undo, but not beh
   await expect(count).toHaveText('4');
 });
 
+test('the space bar counts from the moment the count shows', async ({ page }) => {
+  await page.addInitScript(() =>
+    new MutationObserver((_changes, observer) => {
+      if (!document.querySelector('[data-testid=tasbeeh-count]')) return;
+      observer.disconnect();
+      document.body.dispatchEvent(new KeyboardEvent('keydown', { key: ' ', bubbles: true }));
+    }).observe(document, { childList: true, subtree: true }),
+  );
+  await page.goto('/tasbeeh');
+  await expect(page.getByTestId('tasbeeh-count')).toHaveText('1');
+});
+
 test.describe('by touch', () => {
   test.use({ hasTouch: true });
 

@@ -1,9 +1,9 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect } from 'react';
+import { useLayoutEffect } from 'react';
 import { keyboard, type Shortcuts } from '@/device/keyboard';
 
-/** Keyboard shortcuts that hold while this screen is in front and no field or dialog has the keys. */
+/** Keyboard shortcuts that hold from a screen's first frame, while it is in front and no field or dialog has the keys. */
 export function useShortcuts(shortcuts: Shortcuts): void {
   const isFocused = useIsFocused();
-  useEffect(() => (isFocused ? keyboard.listen(shortcuts) : undefined), [isFocused, shortcuts]);
+  useLayoutEffect(() => (isFocused ? keyboard.listen(shortcuts) : undefined), [isFocused, shortcuts]);
 }

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { useIsFocused } from 'expo-router';
 import { useAtomValue } from 'jotai';
-import { useEffect, type ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { tapInput } from '@/device/tap-input';
 import { stageOf } from '@/domain/tasbeeh';
@@ -31,7 +31,8 @@ export function TapArea(): ReactNode {
   const { width, height } = useWindowDimensions();
   const wording = usePhrases()({ ...counter, phrase: stage.phrase });
   const isFocused = useIsFocused();
-  useEffect(() => (isFocused ? tapInput.listenToSpaceBar(countTap) : undefined), [isFocused]);
+  // A plain effect would run after the count shows, and miss a press in between.
+  useLayoutEffect(() => (isFocused ? tapInput.listenToSpaceBar(countTap) : undefined), [isFocused]);
 
   const [count, done, target] = [counter.count, stage.count, stage.target ?? 0].map(formatDigits);
   function status(): string {

@@ -1,5 +1,5 @@
 import { LegendList, type LegendListProps, type LegendListRef } from '@legendapp/list/react-native';
-import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
+import { useEffect, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { InTurn } from './in-turn';
 import { COLUMN_WIDTH, space } from './theme';
@@ -11,14 +11,19 @@ type Props<Item> = LegendListProps<Item> &
     ref?: Ref<ListRef>;
     /** Whether a row is made without waiting its turn. */
     isAtOnce?: (index: number) => boolean;
+    /** The list goes back to its top at each change of this. */
+    topAt?: unknown;
   };
 
 const DP_IN_A_TURN = 300;
 
 /** A virtualised list in the readable column, for a `Screen` with `scroll={false}`. */
-export function List<Item>({ ref, renderItem, isAtOnce, ...props }: Props<Item>): ReactNode {
+export function List<Item>({ ref, renderItem, isAtOnce, topAt, ...props }: Props<Item>): ReactNode {
   const list = useRef<ListRef>(null);
   useImperativeHandle(ref, () => list.current!, []);
+  useEffect(() => {
+    if (topAt && list.current?.getState().scroll) void list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [topAt]);
   const margin = Math.max(0, (useWindowDimensions().width - COLUMN_WIDTH) / 2);
   const column = { paddingLeft: margin, paddingRight: margin, paddingBottom: space.xl };
   const share = Math.min(1, props.estimatedItemSize / DP_IN_A_TURN);

@@ -1,5 +1,6 @@
 import { foldArabic, hasArabicLetters } from './arabic-letters';
 import { editDistance } from './edit-distance';
+import { prepared } from './prepared';
 
 /** A name three ways, each blurrier than the last. */
 type Keys = Readonly<{ spelling: string; sound: string; consonants: string }>;
@@ -76,12 +77,12 @@ export type Likeness = keyof typeof LIKENESSES;
 export type NameFinder<Item> = (words: string, likenesses: readonly Likeness[]) => Item[][];
 
 export function nameFinder<Item>(items: readonly Item[], namesOf: (item: Item) => readonly string[]): NameFinder<Item> {
-  let keyed: readonly Readonly<{ item: Item; keys: Keys[] }>[] | undefined;
-  let longest: number | undefined;
+  const table = prepared(() => {
+    const keyed = items.map((item) => ({ item, keys: namesOf(item).map(nameWords).flatMap(keysOf) }));
+    return { keyed, longest: Math.max(...keyed.flatMap(({ keys }) => keys.map(({ spelling }) => spelling.length))) };
+  });
   return (words, likenesses) => {
-    // Made at the first key, so that a screen opens no later.
-    keyed ??= items.map((item) => ({ item, keys: namesOf(item).map(nameWords).flatMap(keysOf) }));
-    longest ??= Math.max(...keyed.flatMap(({ keys }) => keys.map(({ spelling }) => spelling.length)));
+    const { keyed, longest } = table();
     const forms = words.length > 2 * longest ? [] : keysOf(words);
     const groups = likenesses.map((): { item: Item; distance: number }[] => []);
     for (const { item, keys } of keyed) {

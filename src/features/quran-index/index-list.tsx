@@ -2,21 +2,23 @@ import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import TextSearch from 'lucide-react-native/icons/text-search';
-import { memo, useEffect, useMemo, useRef, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import type { Surah } from '@/domain/quran/surah';
 import { filterJuz, filterSurahs } from '@/domain/search/index-filter';
 import { JuzRow } from '@/parts/juz-row';
 import { SurahRow } from '@/parts/surah-row';
+import { useSearchPreparation } from '@/parts/use-search-preparation';
 import { Divider } from '@/ui/divider';
 import { useFontScale } from '@/ui/font-scale';
-import { List, type ListRef } from '@/ui/list';
+import { List } from '@/ui/list';
 import { Row } from '@/ui/row';
 import { StateMessage } from '@/ui/state-message';
 import { space, useTheme } from '@/ui/theme';
 import type { IndexTab } from './index-tabs';
 
-const renderItem = ({ item }: { item: Surah | number }): ReactNode =>
-  typeof item === 'number' ? <JuzRow juz={item} /> : <SurahRow surah={item} />;
+const IndexRow = memo(function IndexRow({ item }: Readonly<{ item: Surah | number }>): ReactNode {
+  return typeof item === 'number' ? <JuzRow juz={item} /> : <SurahRow surah={item} />;
+});
 
 type Props = Readonly<{ tab: IndexTab; query: string }>;
 
@@ -31,15 +33,14 @@ export const IndexList = memo(function IndexList({ tab, query }: Props): ReactNo
   // Rows that turn out taller than expected move the list under the finger.
   const textHeight = (useTheme().language === 'ur' ? 64 : 42) * useFontScale();
   const rowHeight = Math.max(64, textHeight + 2 * space.sm);
-  const list = useRef<ListRef>(null);
-  useEffect(() => void list.current?.scrollToOffset({ offset: 0, animated: false }), [items]);
+  useSearchPreparation();
 
   return (
     <List
-      ref={list}
       data={items}
+      topAt={items}
       keyExtractor={(item) => String(typeof item === 'number' ? item : item.number)}
-      renderItem={renderItem}
+      renderItem={({ item }) => <IndexRow item={item} />}
       estimatedItemSize={rowHeight}
       maintainVisibleContentPosition={false}
       ItemSeparatorComponent={Divider}

@@ -1,6 +1,6 @@
-import { memo, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { memo, useMemo, useState, type ReactNode } from 'react';
 import { Divider } from '@/ui/divider';
-import { List, type ListRef } from '@/ui/list';
+import { List } from '@/ui/list';
 import { Loading } from '@/ui/loading';
 import { HitRow } from './hit-row';
 import { NoHits } from './no-hits';
@@ -19,8 +19,6 @@ export const SearchResults = memo(function SearchResults({ query, onSuggest }: P
   const { places, results } = useSearch(query);
   const [chosen, choose] = useState<Source>();
   const result = results?.find(({ source }) => source === chosen) ?? results?.[0];
-  const list = useRef<ListRef>(null);
-  useEffect(() => void list.current?.scrollToOffset({ offset: 0, animated: false }), [result]);
 
   // The list measures out all that it is given, so it gets the rest only once it is scrolled.
   const [scrolled, setScrolled] = useState<Result>();
@@ -33,8 +31,8 @@ export const SearchResults = memo(function SearchResults({ query, onSuggest }: P
   const namedAyahs = places.filter(({ kind }) => kind === 'ayah').length;
   return (
     <List
-      ref={list}
       data={ayahs}
+      topAt={result}
       onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && setScrolled(result)}
       extraData={result}
       // By position, so that a new result reuses the rows.

@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { MAX_QUERY_LENGTH } from '@/domain/search/text-search';
 import { useLocale } from '@/services/locale';
 import { Screen } from '@/ui/screen';
@@ -14,6 +14,7 @@ export function SearchScreen(): ReactNode {
   // A link that brings a query is opened to read results, which a keyboard would cover.
   const [startsEmpty] = useState(text === '');
   const isTooLong = text.length > MAX_QUERY_LENGTH;
+  const query = useDeferredValue(isTooLong ? '' : text.trim());
 
   return (
     <Screen
@@ -30,7 +31,7 @@ export function SearchScreen(): ReactNode {
         />
       }
     >
-      {!isTooLong && <SearchResults query={text.trim()} onSuggest={setText} />}
+      {!isTooLong && <SearchResults query={query} onSuggest={setText} />}
     </Screen>
   );
 }

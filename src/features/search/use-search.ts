@@ -4,6 +4,7 @@ import { hasArabicLetters } from '@/domain/search/arabic-letters';
 import { exists, placesFor, type Place } from '@/domain/search/places';
 import { byFit, type Found } from '@/domain/search/text-search';
 import { typedPlace } from '@/domain/search/typed-place';
+import { useSearchPreparation } from '@/parts/use-search-preparation';
 import { useCached } from '@/services/lazy-cache';
 import { activeTranslationAtom } from '@/services/translations';
 import { searches, type Source } from './searches';
@@ -43,6 +44,7 @@ export function useSearch(query: string): Answer {
     translated !== 'loading' &&
     translated?.fit !== 'exact';
   const byEar = useResult(mayBeByEar ? 'translit' : undefined, query, true);
+  useSearchPreparation();
 
   const all = [arabic, translated, byEar];
   const ready = all.filter((result) => typeof result === 'object');

@@ -1,11 +1,5 @@
-import { drag, inkOn, longPress, pageInView } from './support/reader';
+import { drag, goTo, inkOn, longPress, pageInView } from './support/reader';
 import { button, expect, test } from './support/test';
-
-async function goTo(page, text) {
-  await button(page, 'Go to page').click();
-  await page.getByLabel('Page or ayah').fill(text);
-  await page.keyboard.press('Enter');
-}
 
 test('pages turn onward to the left by key, button and swipe, and a reload stays on the page', async ({ page }) => {
   await page.goto('/page/10');

@@ -1,6 +1,12 @@
-import { expect } from './test';
+import { button, expect } from './test';
 
 export const pageInView = (page, number) => expect(page.getByTestId(`mushaf-page-${number}`)).toBeVisible();
+
+export async function goTo(page, text) {
+  await button(page, 'Go to page').click();
+  await page.getByLabel('Page or ayah').fill(text);
+  await page.keyboard.press('Enter');
+}
 
 export async function drag(page, from, by) {
   await page.mouse.move(from.x, from.y);

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
+import { startTransition, useEffect, useState, type ComponentType, type ReactNode } from 'react';
 
 /**
  * A component whose code loads when it is first shown, and which draws nothing until then. `React.lazy` would do,
@@ -11,7 +11,7 @@ export function lazyPart<Props extends object>(load: () => Promise<ComponentType
     useEffect(() => {
       if (Part) return;
       load().then(
-        (component) => setState({ Part: (loaded = component) }),
+        (component) => startTransition(() => setState({ Part: (loaded = component) })),
         (failure: unknown) => setState({ error: failure }),
       );
     }, [Part]);

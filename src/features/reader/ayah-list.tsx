@@ -2,21 +2,21 @@ import { useLingui } from '@lingui/react/macro';
 import { router, useIsFocused } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import BookText from 'lucide-react-native/icons/book-text';
-import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { COVERED_VIEWS_KEEP_SIZE } from '@/device/covered-screens';
-import { AYAH_COUNT, ayahsIn, FIRST_AYAH, type AyahId } from '@/domain/quran/ayah';
+import type { AyahId } from '@/domain/quran/ayah';
 import { pageOf } from '@/domain/quran/pages';
 import { useArabicSize } from '@/parts/use-arabic-size';
 import { useCached } from '@/services/lazy-cache';
 import { usePageData, useTypeface } from '@/services/mushaf';
 import { activeTranslationAtom, translationTexts } from '@/services/translations';
+import { InTurn } from '@/ui/in-turn';
 import { List, type ListRef } from '@/ui/list';
 import { Loading } from '@/ui/loading';
 import { StateMessage } from '@/ui/state-message';
-import { AyahRow } from './ayah-row';
+import { AyahRow, RowAids } from './ayah-row';
 import type { ReadingAids } from './reading-aids';
-
-const ALL_AYAHS = ayahsIn({ first: FIRST_AYAH, last: AYAH_COUNT as AyahId });
+import { useListedAyahs } from './use-listed-ayahs';
 
 /** Once the list is sent somewhere, it moves by itself until no row has been measured for this long. */
 const SETTLING_MS = 1000;
@@ -25,38 +25,41 @@ const PAST_THE_RULE = -2;
 
 type Props = Readonly<{ ayah: AyahId; isTranslated: boolean; aids: ReadingAids; onScrollTo: (ayah: AyahId) => void }>;
 
-function ScrollingAyahs({ ayah, isTranslated, aids, onScrollTo }: Props): ReactNode {
+function ScrollingAyahs({ ayah, isTranslated, onScrollTo }: Props): ReactNode {
   const list = useRef<ListRef>(null);
-  const [openedAt] = useState(ayah);
-  const shown = useRef({ ayah: undefined as AyahId | undefined, settlesAt: Infinity });
+  const { ayahs, openedAt, noteScrolledTo } = useListedAyahs(ayah);
+  const first = ayahs[0]!;
+  const shown = useRef<{ ayah?: AyahId; openedAt?: AyahId; settlesAt: number }>({ settlesAt: Infinity });
   const size = useArabicSize();
 
   useEffect(() => {
     if (shown.current.ayah === ayah) return;
-    if (shown.current.ayah)
-      void list.current?.scrollToIndex({ index: ayah - 1, animated: false, viewOffset: PAST_THE_RULE });
-    shown.current = { ayah, settlesAt: Date.now() + SETTLING_MS };
-  }, [ayah]);
+    if (shown.current.openedAt === openedAt)
+      void list.current?.scrollToIndex({ index: ayah - first, animated: false, viewOffset: PAST_THE_RULE });
+    shown.current = { ayah, openedAt, settlesAt: Date.now() + SETTLING_MS };
+  }, [ayah, first, openedAt]);
 
   function keepSettling(): void {
     if (Date.now() < shown.current.settlesAt) shown.current.settlesAt = Date.now() + SETTLING_MS;
   }
   function onFirstVisible({ item }: { item: AyahId }): void {
+    noteScrolledTo(item);
     if (Date.now() < shown.current.settlesAt || item === shown.current.ayah) return;
     shown.current.ayah = item;
     onScrollTo(item);
   }
   return (
     <List
+      key={openedAt}
       ref={list}
-      data={ALL_AYAHS}
-      extraData={useMemo(() => [aids, isTranslated], [aids, isTranslated])}
+      data={ayahs}
+      maintainVisibleContentPosition
       keyExtractor={String}
-      renderItem={({ item }) => <AyahRow ayah={item} isTranslated={isTranslated} aids={aids} />}
-      // The rows down to the reader's place decide where the list stands, so they take their true heights at once.
-      isAtOnce={(index) => index < ayah}
+      renderItem={({ item }) => <AyahRow ayah={item} isTranslated={isTranslated} />}
+      // The rows above the reader's place decide where the list stands, so they take their true heights at once.
+      isAtOnce={(index) => first + index < ayah}
       estimatedItemSize={(isTranslated ? 170 : 60) + (size * size) / 6}
-      initialScrollIndex={{ index: openedAt - 1, viewOffset: PAST_THE_RULE }}
+      initialScrollIndex={{ index: openedAt - first, viewOffset: PAST_THE_RULE }}
       onItemSizeChanged={keepSettling}
       onUserScroll={() => (shown.current.settlesAt = 0)}
       onFirstVisibleItemChanged={onFirstVisible}
@@ -87,5 +90,12 @@ export function AyahList(props: Props): ReactNode {
       />
     );
   }
-  return typeface && page && (texts || !props.isTranslated) ? <ScrollingAyahs {...props} /> : <Loading />;
+  if (!typeface || !page || (props.isTranslated && !texts)) return <Loading />;
+  return (
+    <RowAids value={props.aids}>
+      <InTurn>
+        <ScrollingAyahs {...props} />
+      </InTurn>
+    </RowAids>
+  );
 }

@@ -1,5 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import { router } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import BookText from 'lucide-react-native/icons/book-text';
 import Bookmark from 'lucide-react-native/icons/bookmark';
@@ -15,6 +14,7 @@ import { bookmarkId } from '@/domain/bookmark';
 import { wordKey } from '@/domain/hifz/hiding';
 import { ayahKey, ayahRef, type AyahId } from '@/domain/quran/ayah';
 import { groupOf } from '@/domain/quran/translations';
+import { pushLink } from '@/parts/follow-link';
 import { QuranText } from '@/parts/quran-text';
 import { bookmarkIdsAtom, toggleBookmark } from '@/services/bookmarks';
 import { useCached } from '@/services/lazy-cache';
@@ -74,11 +74,7 @@ export function AyahMenu({
       {!!text && <Row icon={Copy} title={t`Copy text`} onPress={closing(() => copyText(text))} />}
       {/* iOS cannot open the share sheet from a dialog that is closing. */}
       {!!text && canShare && <Row icon={Share} title={t`Share`} onPress={() => void shareText(shared).then(onClose)} />}
-      <Row
-        icon={Repeat}
-        title={t`Drill from here`}
-        onPress={closing(() => router.push(`/drill?from=${ayahKey(ayah)}`))}
-      />
+      <Row icon={Repeat} title={t`Drill from here`} onPress={closing(() => pushLink(`/drill?from=${ayahKey(ayah)}`))} />
       {!!word && (
         <Row
           icon={Flag}
@@ -94,7 +90,7 @@ export function AyahMenu({
           icon={Equal}
           title={t`Similar ayahs`}
           trailing={<Text tone="muted">{formatDigits(similarCount)}</Text>}
-          onPress={closing(() => router.push(`/similar/${ref.surah}/${ref.ayah}`))}
+          onPress={closing(() => pushLink(`/similar/${ref.surah}/${ref.ayah}`))}
         />
       )}
     </Sheet>

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { useAtomValue } from 'jotai';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { memo, type ReactNode } from 'react';
+import { createContext, memo, use, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { ayahKey, ayahRef, type AyahId } from '@/domain/quran/ayah';
 import { juzOf, juzRange } from '@/domain/quran/divisions';
@@ -43,10 +43,14 @@ function beginnings(ayah: AyahId): string[] {
   ];
 }
 
-type Props = Readonly<{ ayah: AyahId; isTranslated: boolean; aids: ReadingAids }>;
+/** Not a prop, because the list would hand a change of it to all its rows in one go. */
+export const RowAids = createContext<ReadingAids>(undefined!);
 
-export const AyahRow = memo(function AyahRow({ ayah, isTranslated, aids }: Props): ReactNode {
+type Props = Readonly<{ ayah: AyahId; isTranslated: boolean }>;
+
+export const AyahRow = memo(function AyahRow({ ayah, isTranslated }: Props): ReactNode {
   const { t } = useLingui();
+  const aids = use(RowAids);
   const size = useArabicSize();
   const glyphColors = useTajweedColors(pageOf(ayah));
   const [ref, key] = [ayahRef(ayah), useLocale().formatDigits(ayahKey(ayah))];

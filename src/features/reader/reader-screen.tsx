@@ -1,4 +1,14 @@
-import { useCallback, useMemo, useReducer, useRef, useState, type ComponentType, type ReactNode } from 'react';
+import {
+  startTransition,
+  useCallback,
+  useDeferredValue,
+  useMemo,
+  useReducer,
+  useRef,
+  useState,
+  type ComponentType,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { bookmarkId } from '@/domain/bookmark';
@@ -72,10 +82,10 @@ function OpenReader({ link, Foot }: Readonly<{ link: ReaderLink; Foot: Props['Fo
   const [isPageShown, notePageShown] = useReducer(() => true, false);
   const marks = useMarks(isPageShown || view !== 'page');
   const aids = useReadingAids({
-    selected: sheet?.kind === 'menu' ? sheet.target.ayah : reader.sought,
+    selected: useDeferredValue(sheet?.kind === 'menu' ? sheet.target.ayah : undefined) ?? reader.sought,
     marks,
     hide,
-    openMenu: useCallback((target: MenuTarget) => setSheet({ kind: 'menu', target }), []),
+    openMenu: useCallback((target: MenuTarget) => startTransition(() => setSheet({ kind: 'menu', target })), []),
     explainWord: useCallback((word: WordRef) => setSheet({ kind: 'tajweed', word }), []),
   });
 

@@ -1,0 +1,52 @@
+import { goTo } from './support/reader';
+import { button, expect, test } from './support/test';
+
+async function openTranslation(page, link) {
+  await page.goto(link);
+  await page.getByRole('switch', { name: 'Translation' }).click();
+  await page.locator('[data-testid^=translation-]').first().waitFor();
+}
+
+/** Of the one surah in view, the first ayah whose translation shows below the header. */
+const topAyah = (page) =>
+  page.locator('[data-testid^=translation-]').evaluateAll((texts) => {
+    const inView = texts.filter((text) => text.getBoundingClientRect().bottom > 60);
+    return Math.min(...inView.map((text) => Number(text.dataset.testid.split(':')[1])));
+  });
+
+// Ash-Shu'ara has 227 short ayahs, more than the list holds on either side of where it opens.
+for (const { from, to, way } of [
+  { from: 210, to: 30, way: -1 },
+  { from: 10, to: 190, way: 1 },
+]) {
+  test(`scrolling from 26:${from} to 26:${to} neither leaps nor stops`, async ({ page }) => {
+    await openTranslation(page, `/ayah/26/${from}`);
+    await expect.poll(() => topAyah(page)).toBe(from);
+    await page.mouse.move(200, 400);
+    for (let ayah = from; (to - ayah) * way > 0;) {
+      await page.mouse.wheel(0, 600 * way);
+      const moved = async () => ((await topAyah(page)) - ayah) * way;
+      await expect.poll(async () => (await moved()) > 0 && (await moved()) < 12, { intervals: [30] }).toBe(true);
+      ayah = await topAyah(page);
+    }
+  });
+}
+
+test('Go to puts its ayah at the top, however far away it is', async ({ page }) => {
+  await openTranslation(page, '/ayah/26/200');
+  for (const [surah, ayah] of [
+    [26, 190],
+    [26, 55],
+    [27, 60],
+    [2, 255],
+    [78, 31],
+    [2, 255],
+    [1, 1],
+  ]) {
+    await goTo(page, `${surah}:${ayah}`);
+    await expect(page.getByTestId(`translation-${surah}:${ayah}`)).toBeInViewport();
+    await page.waitForTimeout(500);
+    expect((await button(page, `Menu of ayah ${surah}:${ayah}`).boundingBox()).y).toBeLessThan(ayah === 1 ? 150 : 60);
+    await expect(button(page, `Menu of ayah ${surah}:${ayah}`)).toBeInViewport({ ratio: 0.9 });
+  }
+});

@@ -8,6 +8,7 @@ import { IconButton } from './icon-button';
 import { isStrayTap } from './stray-tap';
 import { Text } from './text';
 import { COLUMN_WIDTH, radius, space, useTheme } from './theme';
+import { useSystemBack } from './use-system-back';
 
 type Props = Readonly<{
   visible?: boolean;
@@ -28,6 +29,7 @@ function OpenSheet({ title, onClose, padded = true, children }: Props): ReactNod
   const { colors, direction } = useTheme();
   const insets = useSafeAreaInsets();
   const isWide = useWindowDimensions().width > COLUMN_WIDTH;
+  useSystemBack(onClose);
   return (
     <Modal
       transparent

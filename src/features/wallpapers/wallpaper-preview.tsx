@@ -10,6 +10,7 @@ import { Directed } from '@/ui/directed';
 import { IconButton } from '@/ui/icon-button';
 import { PALETTES, space, useTheme } from '@/ui/theme';
 import { useReducedMotion } from '@/ui/use-reduced-motion';
+import { useSystemBack } from '@/ui/use-system-back';
 import { SaveButton } from './save-button';
 import { fullImage, WALLPAPER_TITLES } from './wallpapers';
 
@@ -25,6 +26,7 @@ export function WallpaperPreview({ id, onShow }: Props): ReactNode {
   const title = t(WALLPAPER_TITLES[id]);
   const step = (by: number) => (): void =>
     onShow(WALLPAPER_IDS.at((WALLPAPER_IDS.indexOf(id) + by) % WALLPAPER_IDS.length));
+  useSystemBack(() => onShow());
   const disc = { backgroundColor: colors.surface };
   return (
     <Modal

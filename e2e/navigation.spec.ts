@@ -1,3 +1,4 @@
+import { pageInView } from './support/reader';
 import { button, expect, test } from './support/test';
 
 test('the browser’s Back leads home from another tab, and from a screen opened after that', async ({ page }) => {
@@ -8,4 +9,65 @@ test('the browser’s Back leads home from another tab, and from a screen opened
     await page.goBack();
     await expect(page.getByRole('heading', { name: 'Quran Reader' })).toBeVisible();
   }
+});
+
+for (const { link, row } of [
+  { link: '/quran', row: /^surah-/ },
+  { link: '/search?q=mercy', row: /^search-hit-/ },
+]) {
+  test(`the list at ${link} is where it was left, after the reader and after another tab`, async ({ page }) => {
+    const rowInMiddle = () =>
+      page.evaluate(() => document.elementFromPoint(8, 400).closest('[data-testid]')?.dataset.testid);
+    await page.goto(link);
+    const firstRow = page.getByTestId(await page.getByTestId(row).first().getAttribute('data-testid'));
+    await firstRow.hover();
+    await page.mouse.wheel(0, 3000);
+    await expect(firstRow).not.toBeInViewport();
+    await page.waitForTimeout(2000);
+    const left = await rowInMiddle();
+    expect(left).toMatch(row);
+
+    for (const away of [page.getByRole('tab', { name: 'Prayer' }), page.getByTestId(left)]) {
+      await away.dispatchEvent('click');
+      await expect(page.getByTestId(left)).toBeHidden();
+      await page.waitForTimeout(500);
+      await page.goBack();
+      await expect.poll(rowInMiddle).toBe(left);
+    }
+  });
+}
+
+test('the Tab key stays out of a covered screen', async ({ page }) => {
+  async function tabAround() {
+    for (let press = 0; press < 25; press++) {
+      await page.keyboard.press('Shift+Tab');
+      expect(await page.locator('[aria-hidden=true] :focus').count()).toBe(0);
+    }
+  }
+  await page.goto('/quran');
+  await page.getByTestId('surah-1').click();
+  await pageInView(page, 1);
+  await tabAround();
+  await page.goBack();
+  await page.getByRole('tab', { name: 'Prayer' }).click();
+  await expect(page.getByRole('heading', { name: 'Prayer Times' })).toBeVisible();
+  await tabAround();
+});
+
+test('Android’s Back closes the topmost dialog, and asks before it drops a change', async ({ page }) => {
+  // A desktop has no such key, so the newest watcher is asked as the browser would ask it.
+  await page.addInitScript('CloseWatcher = class extends CloseWatcher { newest = (globalThis.watcher = this) }');
+  const pressBack = () => page.evaluate('watcher.requestClose()');
+  const question = page.getByText('Discard changes?');
+  await page.goto('/tasbeeh');
+  await button(page, 'Phrase and target').click();
+  await page.getByLabel('Target', { exact: true }).fill('7');
+  await pressBack();
+  await expect(question).toBeVisible();
+  await pressBack();
+  await expect(question).toBeHidden();
+  await expect(page.getByLabel('Target', { exact: true })).toHaveValue('7');
+  await page.keyboard.press('Escape');
+  await button(page, 'Discard').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 });

@@ -1,2 +1,6 @@
-/** Whether the views of a screen keep their sizes while another screen covers it. */
-export const COVERED_VIEWS_KEEP_SIZE: boolean = true;
+import type { ViewStyle } from 'react-native';
+
+type Covering = Readonly<{ presentation?: 'transparentModal'; style?: ViewStyle }>;
+
+/** How a stack keeps a screen that another covers, so that it comes back as it was left. */
+export const coveredScreens: Covering = {};

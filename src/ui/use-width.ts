@@ -6,7 +6,6 @@ import { COLUMN_WIDTH, space } from './theme';
 export function useWidth(): [width: number, onLayout: (event: LayoutChangeEvent) => void] {
   const column = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * space.lg;
   const [measured, setMeasured] = useState<number>();
-  // A screen behind another measures nothing on the web.
   return [
     measured ?? column,
     ({ nativeEvent: { layout } }) => layout.width > 0 && setMeasured(Math.floor(layout.width)),

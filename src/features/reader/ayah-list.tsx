@@ -1,9 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
-import { router, useIsFocused } from 'expo-router';
+import { router } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import BookText from 'lucide-react-native/icons/book-text';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { COVERED_VIEWS_KEEP_SIZE } from '@/device/covered-screens';
 import type { AyahId } from '@/domain/quran/ayah';
 import { pageOf } from '@/domain/quran/pages';
 import { useArabicSize } from '@/parts/use-arabic-size';
@@ -75,10 +74,7 @@ export function AyahList(props: Props): ReactNode {
   const [firstPage] = useState(pageOf(props.ayah));
   const texts = useCached(translationTexts, (props.isTranslated && translation) || undefined);
   const [typeface, page] = [useTypeface(), usePageData(firstPage)];
-  const isFocused = useIsFocused();
 
-  // With rows of no height the list would run on through the Quran, and take the reader's place with it.
-  if (!isFocused && !COVERED_VIEWS_KEEP_SIZE) return null;
   if (props.isTranslated && !translation) {
     const action = { label: t`Translation Settings`, onPress: () => router.push('/settings/translation') };
     return (

@@ -7,6 +7,7 @@ import House from 'lucide-react-native/icons/house';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useFirstHistoryEntry } from '@/device/first-history-entry';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { COLUMN_WIDTH, radius, space, useTheme } from '@/ui/theme';
@@ -66,6 +67,7 @@ function TabBar({ state, navigation, insets, children }: BottomTabBarProps & { c
 }
 
 export function AppTabs({ aboveBar }: Readonly<{ aboveBar: ReactNode }>): ReactNode {
+  useFirstHistoryEntry();
   return (
     <Tabs
       backBehavior="history"

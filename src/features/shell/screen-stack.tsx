@@ -1,5 +1,7 @@
 import { Stack, useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { coveredScreens } from '@/device/covered-screens';
 import { InTurn } from '@/ui/in-turn';
 import { useTheme } from '@/ui/theme';
 import { ScreenBoundary } from './screen-boundary';
@@ -12,6 +14,10 @@ function OnceOpened({ children }: Readonly<{ children: ReactNode }>): ReactNode 
   return wasOpened && <InTurn>{children}</InTurn>;
 }
 
+function Coverable({ children }: Readonly<{ children: ReactNode }>): ReactNode {
+  return <View style={[styles.fill, !useIsFocused() && coveredScreens.style]}>{children}</View>;
+}
+
 /** Screens draw their own headers, which mirror and grow with the text on every platform alike. */
 export function ScreenStack(): ReactNode {
   const { colors } = useTheme();
@@ -19,14 +25,19 @@ export function ScreenStack(): ReactNode {
     <Stack
       screenOptions={{
         headerShown: false,
+        presentation: coveredScreens.presentation,
         // From iOS 26 a swipe anywhere would go back, and that is the swipe that turns a page.
         fullScreenGestureEnabled: false,
         contentStyle: { backgroundColor: colors.background },
       }}
       // The tabs do not wait: a navigator that came late would put the browser's history out of step.
       screenLayout={({ route, children }) => (
-        <ScreenBoundary>{route.name === '(tabs)' ? children : <OnceOpened>{children}</OnceOpened>}</ScreenBoundary>
+        <Coverable>
+          <ScreenBoundary>{route.name === '(tabs)' ? children : <OnceOpened>{children}</OnceOpened>}</ScreenBoundary>
+        </Coverable>
       )}
     />
   );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -4,7 +4,7 @@ import type { Direction } from '@/domain/language';
 export type DirectionProps = Readonly<{ props: object; style: Pick<TextStyle, 'direction' | 'writingDirection'> }>;
 
 /** What makes a view or a text run in a direction, and be spoken in a language. */
-export function directionProps(direction: Direction, language?: string): DirectionProps {
+export function directionProps(direction: Direction, language?: string, _ofInterface?: string): DirectionProps {
   return { props: { accessibilityLanguage: language }, style: { direction, writingDirection: direction } };
 }
 

@@ -39,7 +39,7 @@ export function Text(props: TextProps): ReactNode {
   const face = script ? FACES[script] : spoken === 'ur' && variant !== 'display' ? FACES.urdu : undefined;
   const { size: variantSize, weight, leading } = VARIANTS[variant];
   const fontSize = (size ?? variantSize) * textScale(rest.allowFontScaling === false ? 1 : rest.maxFontSizeMultiplier);
-  const directed = directionProps(directionOf(spoken), spoken);
+  const directed = directionProps(directionOf(spoken), spoken, theme.language);
   const look: TextStyle = {
     color: theme.colors[tone],
     fontSize,

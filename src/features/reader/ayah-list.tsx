@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import BookText from 'lucide-react-native/icons/book-text';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
 import type { AyahId } from '@/domain/quran/ayah';
 import { pageOf } from '@/domain/quran/pages';
 import { useArabicSize } from '@/parts/use-arabic-size';
@@ -22,9 +22,9 @@ const SETTLING_MS = 1000;
 /** Keeps the last pixel of the ayah before out of view. */
 const PAST_THE_RULE = -2;
 
-type Props = Readonly<{ ayah: AyahId; isTranslated: boolean; aids: ReadingAids; onScrollTo: (ayah: AyahId) => void }>;
+type Props = Readonly<{ ayah: AyahId; isTranslated: boolean; onScrollTo: (ayah: AyahId) => void }>;
 
-function ScrollingAyahs({ ayah, isTranslated, onScrollTo }: Props): ReactNode {
+const ScrollingAyahs = memo(function ScrollingAyahs({ ayah, isTranslated, onScrollTo }: Props): ReactNode {
   const list = useRef<ListRef>(null);
   const { ayahs, openedAt, noteScrolledTo } = useListedAyahs(ayah);
   const first = ayahs[0]!;
@@ -64,10 +64,10 @@ function ScrollingAyahs({ ayah, isTranslated, onScrollTo }: Props): ReactNode {
       onFirstVisibleItemChanged={onFirstVisible}
     />
   );
-}
+});
 
-/** The translation view and large print: the whole Quran as one list. */
-export function AyahList(props: Props): ReactNode {
+/** The translation view and large print, which scroll through the whole Quran. */
+export function AyahList({ aids, ...props }: Props & Readonly<{ aids: ReadingAids }>): ReactNode {
   const { t } = useLingui();
   const translation = useAtomValue(activeTranslationAtom);
   // The list opens once its first rows can take their true heights.
@@ -88,7 +88,7 @@ export function AyahList(props: Props): ReactNode {
   }
   if (!typeface || !page || (props.isTranslated && !texts)) return <Loading />;
   return (
-    <RowAids value={props.aids}>
+    <RowAids value={aids}>
       <InTurn>
         <ScrollingAyahs {...props} />
       </InTurn>

@@ -2,7 +2,8 @@ import { serveRecitation } from '@test/fake-recitation';
 import { served } from '@/device/audio-backend';
 import { disk } from '@/device/recording-files';
 import { isDownloaded } from '@/domain/audio/download';
-import { audioFiles } from './audio-files';
+import { store } from '../store';
+import { audioFiles, audioFilesAtom } from './audio-files';
 import { refreshCatalogue } from './catalogue';
 import { cancelDownloads, deleteDownloads, enqueueDownloads } from './downloads';
 
@@ -88,4 +89,16 @@ test('with surah 42 missing on the server, Download all finishes the other 113',
   await download(ALL);
   expect(audioFiles().filter(isDownloaded)).toHaveLength(113);
   expect(audioFiles().filter((file) => !isDownloaded(file))).toMatchObject([{ surahId: 42, error: 'missing' }]);
+});
+
+test('screens hear of a burst of finished surahs once, within a quarter of a second', async () => {
+  spoil('audio/husary/114.mp3', () => new Promise(() => {}));
+  await enqueueDownloads('husary', ALL);
+  const counts = [];
+  const stop = store.sub(audioFilesAtom, () =>
+    counts.push([...store.get(audioFilesAtom).values()].filter(isDownloaded).length),
+  );
+  await jest.advanceTimersByTimeAsync(250);
+  stop();
+  expect(counts).toEqual([113]);
 });

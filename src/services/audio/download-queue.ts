@@ -10,7 +10,16 @@ import {
   type Connection,
 } from '@/domain/audio/download';
 import { store } from '../store';
-import { audioFiles, audioFilesAtom, keepFiles, loadAudioFiles, showFiles } from './audio-files';
+import {
+  audioFiles,
+  findAudioFile,
+  keepFiles,
+  loadAudioFiles,
+  showFiles,
+  showNow,
+  showSoon,
+  strikeFinished,
+} from './audio-files';
 import { refreshCatalogue } from './catalogue';
 import { fetchSurah } from './fetch-surah';
 import { eraseSurah } from './stored-surahs';
@@ -27,21 +36,21 @@ function wait(ms: number, signal: AbortSignal): Promise<unknown> {
 }
 
 async function download(id: string, signal: AbortSignal): Promise<void> {
-  const current = (): AudioFile => store.get(audioFilesAtom).get(id)!;
+  const current = (): AudioFile => findAudioFile(id)!;
   const key = current();
   const onProgress = (exact: number): void => {
     const progress = Math.floor(exact * 100) / 100;
-    if (!signal.aborted && progress !== current().progress) showFiles([{ ...current(), progress }]);
+    if (!signal.aborted && progress !== current().progress) showSoon({ ...current(), progress });
   };
   const reservedBytes = (): number => remainingBytes(audioFiles().filter((f) => f.id !== id && running.has(f.id)));
 
   for (let attempt = 0; !signal.aborted; attempt++) {
-    showFiles([{ ...asQueued(current()), state: 'downloading', progress: 0 }]);
+    showSoon({ ...asQueued(current()), state: 'downloading', progress: 0 });
     // The failure may have come from a file that has changed since the catalogue was read.
     if (attempt > 0) void refreshCatalogue();
     const { value: sizeBytes, error } = await fetchSurah(key, { signal, reservedBytes, onProgress });
     if (signal.aborted) return eraseSurah(key).catch(console.warn);
-    if (error === undefined) return void keepFiles([{ ...asQueued(current()), state: 'downloaded', sizeBytes }]);
+    if (error === undefined) return showSoon({ ...asQueued(current()), state: 'downloaded', sizeBytes });
 
     const failed: AudioFile = { ...asQueued(current()), state: 'failed', error };
     const waitMs = error === 'no-space' ? undefined : RETRY_WAITS_MS[attempt];
@@ -55,24 +64,33 @@ function asQueued({ progress, error, willRetry, ...file }: AudioFile): AudioFile
   return { ...file, state: 'queued' };
 }
 
-/** Brings what runs into line with the queue and the connection. Every change to either ends with this. */
-export function runQueue(): void {
+function fillFreePlaces(): void {
   const connection = store.get(connectionAtom);
-  for (const [id, job] of running) {
-    const file = store.get(audioFilesAtom).get(id);
-    if (job.signal.aborted || (file && mayRunOn(connection, file))) continue;
-    job.abort();
-    if (file) showFiles([asQueued(file)]);
-  }
   const ready = audioFiles().filter((file) => file.state === 'queued' && mayRunOn(connection, file));
   for (const { id } of ready.filter((file) => !running.has(file.id)).slice(0, DOWNLOADS_AT_ONCE - running.size)) {
     const job = new AbortController();
     running.set(id, job);
     void download(id, job.signal).finally(() => {
       running.delete(id);
-      runQueue();
+      fillFreePlaces();
+      if (running.size > 0) return;
+      showNow();
+      void strikeFinished();
     });
   }
+}
+
+/** Brings what runs into line with the queue and the connection. Every change to either ends with this. */
+export function runQueue(): void {
+  const connection = store.get(connectionAtom);
+  for (const [id, job] of running) {
+    const file = findAudioFile(id);
+    if (job.signal.aborted || (file && mayRunOn(connection, file))) continue;
+    job.abort();
+    if (file) showFiles([asQueued(file)]);
+  }
+  fillFreePlaces();
+  showNow();
 }
 
 function onConnection(connection: Connection): void {

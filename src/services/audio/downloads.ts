@@ -11,7 +11,7 @@ import {
 } from '@/domain/audio/download';
 import type { SurahNumber } from '@/domain/quran/ayah';
 import { store } from '../store';
-import { audioFiles, audioFilesAtom, keepFiles, queueFiles, showFiles } from './audio-files';
+import { audioFiles, findAudioFile, keepFiles, queueFiles, showFiles, strikeFinished } from './audio-files';
 import { listedRecording } from './catalogue';
 import { connectionAtom, runQueue, startDownloads } from './download-queue';
 import { chosenReciterIdAtom } from './reciters';
@@ -27,7 +27,7 @@ export type Enqueued = Readonly<
 export function filesToDownload(reciterId: string, surahs: readonly SurahNumber[]): AudioFile[] {
   return surahs.flatMap((surahId) => {
     const [id, recording] = [audioFileId(reciterId, surahId), listedRecording(reciterId, surahId)];
-    const known = store.get(audioFilesAtom).get(id);
+    const known = findAudioFile(id);
     if (!recording || isDownloaded(known) || isPending(known)) return [];
     return { id, reciterId, surahId, sizeBytes: recording.sizeBytes, state: 'queued' as const };
   });
@@ -79,12 +79,14 @@ export function allowMobileData(files: readonly AudioFile[]): void {
 
 /** Takes files off the queue, and clears failures. One that has finished meanwhile stays. */
 export function cancelDownloads(files: readonly AudioFile[]): void {
-  const ids = files.map(({ id }) => id).filter((id) => !isDownloaded(store.get(audioFilesAtom).get(id)));
+  const ids = files.map(({ id }) => id).filter((id) => !isDownloaded(findAudioFile(id)));
   void keepFiles([], ids);
   runQueue();
 }
 
 export async function deleteDownloads(files: readonly AudioFile[]): Promise<void> {
+  // A row left in the queue would bring the surah back at the next start.
+  await strikeFinished();
   for (const file of files.filter(isDownloaded)) {
     await eraseSurah(file);
     showFiles([], [file.id]);

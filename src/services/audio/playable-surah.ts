@@ -4,7 +4,7 @@ import { audioFileId, isDownloaded } from '@/domain/audio/download';
 import type { AyahTiming } from '@/domain/audio/timings';
 import type { SurahNumber } from '@/domain/quran/ayah';
 import { store } from '../store';
-import { audioFilesAtom, recheckDisk } from './audio-files';
+import { findAudioFile, recheckDisk } from './audio-files';
 import { catalogueAtom, catalogueStateAtom, lookUpRecording } from './catalogue';
 import { readSeal, recordingName, type SurahKey } from './stored-surahs';
 
@@ -21,7 +21,7 @@ async function findStored(key: SurahKey): Promise<PlayableSurah | undefined> {
   ]);
   if (seal && file) return { ...file, timings: seal.timings, isStored: true };
   file?.release();
-  const listed = store.get(audioFilesAtom).get(audioFileId(key.reciterId, key.surahId));
+  const listed = findAudioFile(audioFileId(key.reciterId, key.surahId));
   if (isDownloaded(listed)) await recheckDisk(key.reciterId);
   return undefined;
 }

@@ -4,7 +4,8 @@ import type { recordingFiles as native } from './recording-files';
 
 /** Chromium reads far ahead of a slow consumer, into memory. So no response is larger than this. */
 const PIECE_BYTES = 4_000_000;
-const CHUNK_BYTES = 256 * 1024;
+/** Each write is a round trip to the browser's process, so a chunk takes what has arrived, up to this. */
+const CHUNK_BYTES = 1024 * 1024;
 const PAST_THE_END = 416;
 
 let opened: Promise<FileSystemDirectoryHandle> | undefined;
@@ -25,16 +26,17 @@ function unlessAbsent(error: unknown): undefined {
   if ((error as DOMException).name !== 'NotFoundError') throw error;
 }
 
-/** Reads every chunk into the same buffer, which leaves no garbage. Older Safari has only the ordinary reader. */
-function readerOf(body: ReadableStream<Uint8Array<ArrayBuffer>>): () => Promise<Uint8Array<ArrayBuffer> | undefined> {
-  let buffer = new ArrayBuffer(CHUNK_BYTES);
+type Chunk = Uint8Array<ArrayBuffer>;
+
+/** Reads every chunk into `room`, which leaves no garbage. Older Safari has only the ordinary reader. */
+function readerOf(body: ReadableStream<Chunk>, room: { buffer?: ArrayBuffer }): () => Promise<Chunk | undefined> {
   try {
     const reader = body.getReader({ mode: 'byob' });
     return async () => {
-      const { done, value } = await reader.read(new Uint8Array(buffer));
-      if (done) return undefined;
-      buffer = value.buffer;
-      return value;
+      const { done, value } = await reader.read(new Uint8Array(room.buffer ?? new ArrayBuffer(CHUNK_BYTES)));
+      // Each read takes the buffer and hands it back. The last one's serves the next piece.
+      room.buffer = value?.buffer;
+      return done ? undefined : value;
     };
   } catch {
     const reader = body.getReader();
@@ -64,7 +66,7 @@ export const recordingFiles: typeof native = {
   download: async (url, name, { signal, onProgress }) => {
     // Asks the browser not to clear downloads when the disk runs low.
     void navigator.storage.persist();
-    const [file, hash] = [await writer(name), md5.create()];
+    const [file, hash, room] = [await writer(name), md5.create(), {}];
     let sizeBytes = 0;
     try {
       for (let from = 0; from === sizeBytes; from += PIECE_BYTES) {
@@ -73,7 +75,7 @@ export const recordingFiles: typeof native = {
         const response = await fetch(url, { signal, headers, cache: 'no-store' });
         if (response.status === PAST_THE_END) break;
         if (!response.ok || !response.body) return { refusedWith: response.status };
-        const read = readerOf(response.body);
+        const read = readerOf(response.body, room);
         for (let chunk = await read(); chunk; chunk = await read()) {
           hash.update(chunk);
           onProgress((sizeBytes += chunk.length));

@@ -32,6 +32,17 @@ for (const { from, to, way } of [
   });
 }
 
+test('after a burst of scrolling, the place is the ayah at the top', async ({ page }) => {
+  await openTranslation(page, '/ayah/26/220');
+  await page.mouse.move(200, 400);
+  for (let turn = 0; turn < 60; turn++) await page.mouse.wheel(0, -400);
+  await expect(async () => {
+    const [, place] = page.url().split('/ayah/26/');
+    expect(await topAyah(page)).toBeLessThan(150);
+    expect(Math.abs((await topAyah(page)) - Number(place))).toBeLessThan(2);
+  }).toPass({ timeout: 10_000 });
+});
+
 test('Go to puts its ayah at the top, however far away it is', async ({ page }) => {
   await openTranslation(page, '/ayah/26/200');
   for (const [surah, ayah] of [
@@ -42,6 +53,7 @@ test('Go to puts its ayah at the top, however far away it is', async ({ page }) 
     [78, 31],
     [2, 255],
     [1, 1],
+    [2, 143],
   ]) {
     await goTo(page, `${surah}:${ayah}`);
     await expect(page.getByTestId(`translation-${surah}:${ayah}`)).toBeInViewport();

@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import BookText from 'lucide-react-native/icons/book-text';
-import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
+import { memo, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import type { AyahId } from '@/domain/quran/ayah';
 import { pageOf } from '@/domain/quran/pages';
 import { useArabicSize } from '@/parts/use-arabic-size';
@@ -13,7 +13,8 @@ import { InTurn } from '@/ui/in-turn';
 import { List, type ListRef } from '@/ui/list';
 import { Loading } from '@/ui/loading';
 import { StateMessage } from '@/ui/state-message';
-import { AyahRow, RowAids } from './ayah-row';
+import { useStableCallback } from '@/ui/use-stable-callback';
+import { AyahRow, RowAids, useRowShape } from './ayah-row';
 import type { ReadingAids } from './reading-aids';
 import { useListedAyahs } from './use-listed-ayahs';
 
@@ -26,25 +27,26 @@ type Props = Readonly<{ ayah: AyahId; isTranslated: boolean; onScrollTo: (ayah: 
 
 const ScrollingAyahs = memo(function ScrollingAyahs({ ayah, isTranslated, onScrollTo }: Props): ReactNode {
   const list = useRef<ListRef>(null);
-  const { ayahs, openedAt, noteScrolledTo } = useListedAyahs(ayah);
+  const { ayahs, openedAt, jumps, noteScrolledTo } = useListedAyahs(ayah);
   const first = ayahs[0]!;
   const shown = useRef<{ ayah?: AyahId; openedAt?: AyahId; settlesAt: number }>({ settlesAt: Infinity });
   const size = useArabicSize();
 
-  useEffect(() => {
-    if (shown.current.ayah === ayah) return;
-    if (shown.current.openedAt === openedAt)
-      void list.current?.scrollToIndex({ index: ayah - first, animated: false, viewOffset: PAST_THE_RULE });
+  const showPlace = useStableCallback(() => {
+    const isNewList = shown.current.openedAt !== openedAt;
     shown.current = { ayah, openedAt, settlesAt: Date.now() + SETTLING_MS };
-  }, [ayah, first, openedAt]);
+    if (!isNewList)
+      void list.current?.scrollToIndex({ index: ayah - first, animated: false, viewOffset: PAST_THE_RULE });
+  });
+  useLayoutEffect(() => showPlace(), [jumps, showPlace]);
 
   function keepSettling(): void {
     if (Date.now() < shown.current.settlesAt) shown.current.settlesAt = Date.now() + SETTLING_MS;
   }
   function onFirstVisible({ item }: { item: AyahId }): void {
-    noteScrolledTo(item);
     if (Date.now() < shown.current.settlesAt || item === shown.current.ayah) return;
     shown.current.ayah = item;
+    noteScrolledTo(item);
     onScrollTo(item);
   }
   return (
@@ -71,9 +73,12 @@ export function AyahList({ aids, ...props }: Props & Readonly<{ aids: ReadingAid
   const { t } = useLingui();
   const translation = useAtomValue(activeTranslationAtom);
   // The list opens once its first rows can take their true heights.
-  const [firstPage] = useState(pageOf(props.ayah));
   const texts = useCached(translationTexts, (props.isTranslated && translation) || undefined);
-  const [typeface, page] = [useTypeface(), usePageData(firstPage)];
+  const [typeface, page] = [useTypeface(), usePageData(pageOf(props.ayah))];
+  const [hasOpened, setOpened] = useState(false);
+  if (typeface && page && !hasOpened) setOpened(true);
+  // When all rows change their heights, only a new list keeps the place.
+  const rowShape = useRowShape();
 
   if (props.isTranslated && !translation) {
     const action = { label: t`Translation Settings`, onPress: () => router.push('/settings/translation') };
@@ -86,11 +91,11 @@ export function AyahList({ aids, ...props }: Props & Readonly<{ aids: ReadingAid
       />
     );
   }
-  if (!typeface || !page || (props.isTranslated && !texts)) return <Loading />;
+  if (!hasOpened || (props.isTranslated && !texts)) return <Loading />;
   return (
     <RowAids value={aids}>
       <InTurn>
-        <ScrollingAyahs {...props} />
+        <ScrollingAyahs key={rowShape} {...props} />
       </InTurn>
     </RowAids>
   );

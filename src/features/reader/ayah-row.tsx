@@ -14,6 +14,7 @@ import { useArabicSize } from '@/parts/use-arabic-size';
 import { useTajweedColors } from '@/parts/use-tajweed-colors';
 import { useLocale } from '@/services/locale';
 import { juzName, pageName } from '@/services/quran-names';
+import { translationSizeAtom } from '@/services/text-size';
 import { activeTranslationAtom, secondTranslationAtom, showTransliterationAtom } from '@/services/translations';
 import { Divider } from '@/ui/divider';
 import { IconButton } from '@/ui/icon-button';
@@ -41,6 +42,13 @@ function beginnings(ayah: AyahId): string[] {
     ...(juzRange(juz).first === ayah ? [juzName(juz)] : []),
     ...(pageRange(page).first === ayah ? [pageName(page)] : []),
   ];
+}
+
+/** Changes with each setting that a row's height depends on. */
+export function useRowShape(): string {
+  const sizes = [useArabicSize(), useAtomValue(translationSizeAtom)];
+  const texts = [useAtomValue(activeTranslationAtom), useAtomValue(secondTranslationAtom)];
+  return [...sizes, ...texts, useAtomValue(showTransliterationAtom)].join();
 }
 
 /** Not a prop, because the list would hand a change of it to all its rows in one go. */

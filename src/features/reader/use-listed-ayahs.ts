@@ -13,10 +13,19 @@ function widened(span: Span, ayah: AyahId): Span {
 
 const openAt = (ayah: AyahId): Span => widened({ first: ayah, last: ayah, openedAt: ayah }, ayah);
 
+/** A list cannot be sent to a row while rows are added above it, nor put one of its last at the top. */
+function afterJump(span: Span, ayah: AyahId): Span {
+  const needed = widened(span, ayah);
+  const isNearEnd = needed.last > span.last && span.last - ayah < REACH / 4;
+  return needed.first < span.first || isNearEnd ? openAt(ayah) : needed;
+}
+
 export type ListedAyahs = Readonly<{
   ayahs: readonly AyahId[];
   /** Changes with a far jump, which takes a new list. */
   openedAt: AyahId;
+  /** How often the place has moved other than by scrolling. */
+  jumps: number;
   noteScrolledTo: (ayah: AyahId) => void;
 }>;
 
@@ -25,12 +34,12 @@ export type ListedAyahs = Readonly<{
  * time it measures one, which for the whole Quran takes longer than a frame.
  */
 export function useListedAyahs(ayah: AyahId): ListedAyahs {
-  const [span, setSpan] = useState(() => openAt(ayah));
-  const needed = widened(span, ayah);
-  if (needed !== span) setSpan(needed.first < span.first || ayah > span.last ? openAt(ayah) : needed);
+  const [{ span, place, jumps }, update] = useState(() => ({ span: openAt(ayah), place: ayah, jumps: 0 }));
+  if (place !== ayah) update({ span: afterJump(span, ayah), place: ayah, jumps: jumps + 1 });
   return {
     ayahs: useMemo(() => ayahsIn(span), [span]),
     openedAt: span.openedAt,
-    noteScrolledTo: (top) => setSpan((before) => (before.openedAt === span.openedAt ? widened(before, top) : before)),
+    jumps,
+    noteScrolledTo: (top) => update((before) => ({ ...before, span: widened(before.span, top), place: top })),
   };
 }

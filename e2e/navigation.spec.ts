@@ -71,3 +71,21 @@ test('Android’s Back closes the topmost dialog, and asks before it drops a cha
   await button(page, 'Discard').click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
+
+test('a search is kept though its result is opened at once, and a sheet stays with its own screen', async ({
+  page,
+}) => {
+  await page.goto('/');
+  await button(page, 'Search').click();
+  await page.getByRole('textbox').fill('2:255');
+  await page.getByTestId('search-hit-2-255').click();
+  await button(page, 'Search').click();
+  await expect(page.getByText('Find any ayah')).toBeVisible();
+  await page.goBack();
+  await button(page, 'Go to page').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.goForward();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await page.evaluate('history.go(-2)');
+  await expect(page.getByRole('textbox')).toHaveValue('2:255');
+});

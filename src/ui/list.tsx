@@ -22,7 +22,8 @@ export function List<Item>({ ref, renderItem, isAtOnce, topAt, ...props }: Props
   const list = useRef<ListRef>(null);
   useImperativeHandle(ref, () => list.current!, []);
   useEffect(() => {
-    if (topAt && list.current?.getState().scroll) void list.current.scrollToOffset({ offset: 0, animated: false });
+    if (topAt !== undefined && list.current?.getState().scroll)
+      void list.current.scrollToOffset({ offset: 0, animated: false });
   }, [topAt]);
   const margin = Math.max(0, (useWindowDimensions().width - COLUMN_WIDTH) / 2);
   const column = { paddingLeft: margin, paddingRight: margin, paddingBottom: space.xl };

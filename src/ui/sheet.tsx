@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -21,7 +22,7 @@ type Props = Readonly<{
 
 /** A modal panel: at the foot of a phone's screen, in the middle of a wide one. Its content scrolls. */
 export function Sheet({ visible = true, ...props }: Props): ReactNode {
-  return visible && <OpenSheet {...props} />;
+  return useIsFocused() && visible && <OpenSheet {...props} />;
 }
 
 function OpenSheet({ title, onClose, padded = true, children }: Props): ReactNode {

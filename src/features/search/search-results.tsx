@@ -32,7 +32,7 @@ export const SearchResults = memo(function SearchResults({ query, onSuggest }: P
   return (
     <List
       data={ayahs}
-      topAt={result}
+      topAt={result ?? query}
       onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && setScrolled(result)}
       extraData={result}
       // By position, so that a new result reuses the rows.

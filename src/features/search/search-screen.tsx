@@ -10,7 +10,7 @@ import { useLinkedQuery } from './use-linked-query';
 export function SearchScreen(): ReactNode {
   const { t } = useLingui();
   const limit = useLocale().formatDigits(MAX_QUERY_LENGTH);
-  const [text, setText] = useLinkedQuery();
+  const [text, setText, onEnd] = useLinkedQuery();
   // A link that brings a query is opened to read results, which a keyboard would cover.
   const [startsEmpty] = useState(text === '');
   const isTooLong = text.length > MAX_QUERY_LENGTH;
@@ -27,6 +27,7 @@ export function SearchScreen(): ReactNode {
           autoFocus={startsEmpty}
           value={text}
           onChangeText={setText}
+          onBlur={onEnd}
           error={isTooLong ? t`That is too long. Search for ${limit} characters at most.` : undefined}
         />
       }

@@ -1,11 +1,11 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { MAX_QUERY_LENGTH } from '@/domain/search/text-search';
 
 const PAUSE_MS = 400;
 
-/** The text of the search box. It follows the link's `q`, and the link follows it once typing pauses. */
-export function useLinkedQuery(): [string, (text: string) => void] {
+/** The text of the search box. It follows the link's `q`, and the link follows it once typing pauses or ends. */
+export function useLinkedQuery(): [text: string, setText: (text: string) => void, onEnd: () => void] {
   const { q } = useLocalSearchParams<{ q?: string | string[] }>();
   const linked = [q ?? ''].flat()[0] ?? '';
   const navigation = useNavigation<{ setParams: (params: { q?: string }) => void }>();
@@ -18,14 +18,15 @@ export function useLinkedQuery(): [string, (text: string) => void] {
     setWritten(undefined);
     if (written === undefined) setText(linked);
   }
-  useEffect(() => {
+  const write = useCallback(() => {
     if (text === linked || text.length > MAX_QUERY_LENGTH) return;
-    const timer = setTimeout(() => {
-      setWritten(text);
-      navigation.setParams({ q: text || undefined });
-    }, PAUSE_MS);
-    return () => clearTimeout(timer);
+    setWritten(text);
+    navigation.setParams({ q: text || undefined });
   }, [text, linked, navigation]);
+  useEffect(() => {
+    const timer = setTimeout(write, PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [write]);
 
-  return [text, setText];
+  return [text, setText, write];
 }

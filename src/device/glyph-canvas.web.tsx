@@ -44,7 +44,8 @@ export const GlyphCanvas: typeof NativeCanvas = ({ font, drawing, zoom = 1, onDr
     paint().catch(setFailure);
     // A browser may drop the pixels of a tab in the background.
     document.addEventListener('visibilitychange', () => document.hidden || paint().catch(setFailure), { signal });
-    return () => unwanted.abort();
+    // With no reason given, the browser would make an error and trace its stack.
+    return () => unwanted.abort('unwanted');
   }, [font, drawing, scale, width, height]);
 
   if (failure) throw failure;

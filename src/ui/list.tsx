@@ -21,9 +21,10 @@ const DP_IN_A_TURN = 300;
 export function List<Item>({ ref, renderItem, isAtOnce, topAt, ...props }: Props<Item>): ReactNode {
   const list = useRef<ListRef>(null);
   useImperativeHandle(ref, () => list.current!, []);
+  // Asking the list where it stands would make a browser lay the page out.
+  const isScrolled = useRef(false);
   useEffect(() => {
-    if (topAt !== undefined && list.current?.getState().scroll)
-      void list.current.scrollToOffset({ offset: 0, animated: false });
+    if (topAt !== undefined && isScrolled.current) void list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [topAt]);
   const margin = Math.max(0, (useWindowDimensions().width - COLUMN_WIDTH) / 2);
   const column = { paddingLeft: margin, paddingRight: margin, paddingBottom: space.xl };
@@ -36,6 +37,10 @@ export function List<Item>({ ref, renderItem, isAtOnce, topAt, ...props }: Props
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       {...props}
+      onScroll={(event) => {
+        isScrolled.current = event.nativeEvent.contentOffset.y > 0;
+        props.onScroll?.(event);
+      }}
       renderItem={(row) => (
         <InTurn
           atOnce={isAtOnce?.(row.index)}

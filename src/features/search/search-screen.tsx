@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { startTransition, useCallback, useState, type ReactNode } from 'react';
 import { MAX_QUERY_LENGTH } from '@/domain/search/text-search';
 import { useLocale } from '@/services/locale';
 import { Screen } from '@/ui/screen';
@@ -14,7 +14,7 @@ export function SearchScreen(): ReactNode {
   // A link that brings a query is opened to read results, which a keyboard would cover.
   const [startsEmpty] = useState(text === '');
   const isTooLong = text.length > MAX_QUERY_LENGTH;
-  const query = useDeferredValue(isTooLong ? '' : text.trim());
+  const suggest = useCallback((example: string) => startTransition(() => setText(example)), [setText]);
 
   return (
     <Screen
@@ -32,7 +32,7 @@ export function SearchScreen(): ReactNode {
         />
       }
     >
-      {!isTooLong && <SearchResults query={query} onSuggest={setText} />}
+      {!isTooLong && <SearchResults query={text.trim()} onSuggest={suggest} />}
     </Screen>
   );
 }

@@ -76,7 +76,15 @@ export const BookmarkRow = memo(function BookmarkRow({ bookmark, onEdit }: Props
           label={t`Edit ${title}`}
           onPress={unlessSwiped(() => onEdit(bookmark))}
         />
-        <IconButton icon={Trash} tone="muted" size={20} label={t`Delete ${title}`} onPress={unlessSwiped(remove)} />
+        {/* The list reuses a deleted bookmark's row, and the focus must not go with it. */}
+        <IconButton
+          key={testID}
+          icon={Trash}
+          tone="muted"
+          size={20}
+          label={t`Delete ${title}`}
+          onPress={unlessSwiped(remove)}
+        />
       </View>
       <Divider />
     </SwipeToDelete>

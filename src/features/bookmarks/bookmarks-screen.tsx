@@ -60,7 +60,8 @@ export function BookmarksScreen(): ReactNode {
           <List
             data={shown}
             keyExtractor={bookmarkId}
-            estimatedItemSize={72}
+            estimatedItemSize={96}
+            recycleItems
             onEndReached={showMore}
             onEndReachedThreshold={2}
             renderItem={({ item }) => <BookmarkRow bookmark={item} onEdit={setEditing} />}

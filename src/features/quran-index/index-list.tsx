@@ -39,6 +39,8 @@ export const IndexList = memo(function IndexList({ tab, query }: Props): ReactNo
     <List
       data={items}
       topAt={items}
+      // A reused juz row would show its old words until the new ones are drawn.
+      recycleItems={tab === 'surah'}
       keyExtractor={(item) => String(typeof item === 'number' ? item : item.number)}
       renderItem={({ item }) => <IndexRow item={item} />}
       estimatedItemSize={rowHeight}

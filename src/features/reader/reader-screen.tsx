@@ -98,7 +98,7 @@ function OpenReader({ link, Foot }: Readonly<{ link: ReaderLink; Foot: Props['Fo
     play: reader.togglePlay,
   };
   const act = useStableCallback((action: ToolbarAction) => actions[action]());
-  const openOptions = useCallback(() => setSheet({ kind: 'options' }), []);
+  const openOptions = useCallback(() => startTransition(() => setSheet({ kind: 'options' })), []);
   const isBookmarked = marks.bookmarks.has(bookmarkId({ kind: 'page', ayah }));
   useKeepAwake();
   useShortcuts({

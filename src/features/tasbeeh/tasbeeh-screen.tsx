@@ -1,5 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import { router } from 'expo-router';
 import { atom, useAtomValue } from 'jotai';
 import List from 'lucide-react-native/icons/list';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
@@ -7,6 +6,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { followLink } from '@/parts/follow-link';
 import { useKeepAwake } from '@/parts/use-keep-awake';
 import { store } from '@/services/store';
 import { activeCounterAtom, editActiveCounter, resetCount, undoTap } from '@/services/tasbeeh';
@@ -30,9 +30,7 @@ export function TasbeehScreen(): ReactNode {
     <Screen
       scroll={false}
       title={t`Tasbeeh`}
-      actions={
-        <IconButton icon={List} label={t`Saved counters`} onPress={() => router.navigate('/tasbeeh/counters')} />
-      }
+      actions={<IconButton icon={List} label={t`Saved counters`} onPress={() => followLink('/tasbeeh/counters')} />}
     >
       <View style={styles.column}>
         <TapArea />

@@ -85,7 +85,11 @@ for (const locale of ['en-GB', 'ur-PK']) {
             element &&
             (/^(auto|scroll) hidden$/.test(getComputedStyle(element).overflow) ||
               scrollsSideways(element.parentElement));
-          return [...document.querySelectorAll('#root [lang]')]
+          const texts = [...document.querySelectorAll('#root [dir]')].filter(({ childNodes }) =>
+            [...childNodes].some((node) => node instanceof Text),
+          );
+          if (texts.length === 0) return ['no text was found'];
+          return texts
             .filter(
               (text) =>
                 text.textContent &&
@@ -101,7 +105,7 @@ for (const locale of ['en-GB', 'ur-PK']) {
         });
       expect(await faultsOnEveryScreen(page, inspect)).toEqual([]);
       await page.goto('/more');
-      await expect(page.getByRole('main').getByRole('button').first().locator('[lang]')).toHaveCSS('font-size', '32px');
+      await expect(page.getByRole('main').getByRole('button').first().locator('[dir]')).toHaveCSS('font-size', '32px');
     });
   });
 }

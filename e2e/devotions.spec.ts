@@ -79,7 +79,7 @@ test('at 320 dp with the text doubled, no word of the devotions is broken across
   await page.setViewportSize({ width: 320, height: 640 });
   await (await page.context().newCDPSession(page)).send('Page.setFontSizes', { fontSizes: { standard: 32 } });
   const brokenWords = () =>
-    page.locator('[lang=en]:not(html)').evaluateAll((texts) =>
+    page.locator('#root [dir]:lang(en)').evaluateAll((texts) =>
       texts.flatMap(({ firstChild: node }) =>
         [...(node?.nodeValue ?? '').matchAll(/\p{L}+/gu)]
           .filter(({ 0: word, index }) => {

@@ -2,8 +2,8 @@ import { I18nProvider } from '@lingui/react';
 import { LocaleProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useAtomValue } from 'jotai';
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { useEffect, useMemo, useState, useSyncExternalStore, type ReactNode } from 'react';
+import { Appearance, StyleSheet } from 'react-native';
 import { useFontsReady } from '@/device/fonts';
 import { soleInstance } from '@/device/sole-instance';
 import { matchSystemChrome } from '@/device/system-chrome';
@@ -16,10 +16,16 @@ import { NoticeToast } from './notice-toast';
 import { OtherTabScreen } from './other-tab-screen';
 import { Runners, type RunnerLoader } from './runners';
 
+function watchAppearance(onChange: () => void): () => void {
+  const subscription = Appearance.addChangeListener(onChange);
+  return () => subscription.remove();
+}
+
 function useChosenTheme(): Theme {
   const choice = useAtomValue(themeChoiceAtom);
   const language = useAtomValue(spokenLanguageAtom);
-  const systemTheme = useColorScheme() === 'dark' ? 'night' : 'light';
+  // On the web `useColorScheme` goes by events alone, and can miss a change that falls on a render.
+  const systemTheme = useSyncExternalStore(watchAppearance, Appearance.getColorScheme) === 'dark' ? 'night' : 'light';
   const name = choice === 'system' ? systemTheme : choice;
   return useMemo(() => themeFor(name, language), [name, language]);
 }

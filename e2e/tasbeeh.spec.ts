@@ -52,6 +52,30 @@ test('the space bar counts from the moment the count shows', async ({ page }) =>
   await expect(page.getByTestId('tasbeeh-count')).toHaveText('1');
 });
 
+test('Enter counts however soon it follows a click', async ({ page, context }) => {
+  await page.goto('/tasbeeh');
+  await page.getByTestId('tasbeeh-tap').hover();
+  const session = await context.newCDPSession(page);
+  const timestamp = Date.now() / 1000;
+  for (const type of ['mousePressed', 'mouseReleased'])
+    await session.send('Input.dispatchMouseEvent', { type, timestamp, x: 200, y: 400, button: 'left', clickCount: 1 });
+  await session.send('Input.dispatchKeyEvent', { type: 'keyDown', timestamp, key: 'Enter', text: '\r' });
+  await expect(page.getByTestId('tasbeeh-count')).toHaveText('2');
+});
+
+test('a screen reader’s activation counts once, with or without a pointer event, on a slow device too', async ({
+  page,
+}) => {
+  await page.goto('/tasbeeh');
+  const area = page.getByTestId('tasbeeh-tap');
+  await area.dispatchEvent('pointerdown');
+  await page.waitForTimeout(100);
+  await area.dispatchEvent('click');
+  await expect(page.getByTestId('tasbeeh-count')).toHaveText('1');
+  await area.dispatchEvent('click');
+  await expect(page.getByTestId('tasbeeh-count')).toHaveText('2');
+});
+
 test.describe('by touch', () => {
   test.use({ hasTouch: true });
 

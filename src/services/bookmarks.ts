@@ -5,7 +5,7 @@ import type { AyahId } from '@/domain/quran/ayah';
 import { storedTable } from './db/stored-table';
 import type { RowOf } from './db/table';
 import { bookmarksTable } from './db/tables/bookmarks';
-import { showNotice } from './notices';
+import { NOTICE_MS, showNotice } from './notices';
 
 type Row = RowOf<typeof bookmarksTable>;
 
@@ -68,7 +68,9 @@ export async function removeBookmark(bookmark: Bookmark): Promise<boolean> {
 export async function toggleBookmark(place: BookmarkPlace): Promise<void> {
   const id = bookmarkId(place);
   const existing = (await table.all()).find((row) => row.id === id);
-  if (existing) await removeBookmark(fromBookmarkRow(existing));
-  else if (await saveBookmark({ ...place, note: '', tags: [], createdAt: Date.now() }))
-    showNotice({ message: t`Bookmark added` });
+  if (existing) return void (await removeBookmark(fromBookmarkRow(existing)));
+  // Pressing again is how many undo a press, and the new notice takes the place of Undo.
+  const justRemoved = Date.now() - lastRemoval.at < NOTICE_MS && lastRemoval.rows.find((row) => row.id === id);
+  const row = justRemoved || toBookmarkRow({ ...place, note: '', tags: [], createdAt: Date.now() });
+  if (await table.put([row])) showNotice({ message: t`Bookmark added` });
 }

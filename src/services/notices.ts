@@ -9,9 +9,12 @@ export type Notice = Readonly<{
 }>;
 
 /** Also the time for which an undo is offered. */
-const NOTICE_MS = 5000;
+export const NOTICE_MS = 5000;
 
 export const noticeAtom = atom<Notice | undefined>(undefined);
+
+/** How much of the screen's foot its bars take. */
+export const footHeightAtom = atom(0);
 
 let timer: ReturnType<typeof setTimeout> | undefined;
 

@@ -33,3 +33,18 @@ test('Undo brings back two quick deletions but only the last of two slow ones, a
   await settle();
   expect(rows()).toHaveLength(1);
 });
+
+test('a bookmark switched off and straight on again keeps its note and tags, and one made later starts empty', async () => {
+  await reinstallApp('/bookmarks');
+  const { loadBookmarks, saveBookmark, toggleBookmark } = require('@/services/bookmarks');
+  const place = { kind: 'ayah', ayah: 262 };
+  const written = { note: 'Before sleep', tags: ['night'], createdAt: 5 };
+  await act(() => saveBookmark({ ...place, ...written }));
+  for (let presses = 0; presses < 2; presses++) await act(() => toggleBookmark(place));
+  expect(await loadBookmarks()).toMatchObject([written]);
+
+  await act(() => toggleBookmark(place));
+  jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 60_000);
+  await act(() => toggleBookmark(place));
+  expect(await loadBookmarks()).toMatchObject([{ note: '', tags: [] }]);
+});

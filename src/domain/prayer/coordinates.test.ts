@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { is } from 'valibot';
 import { toArabicDigits } from '../digits';
-import { parseCoordinate, readPoint, splitPair } from './coordinates';
+import { parseCoordinate, readPoint, shareOutPair, splitPair } from './coordinates';
 import { placeSchema } from './place';
 import { DEFAULT_PRAYER_SETTINGS, prayerSettingsSchema } from './settings';
 
@@ -46,6 +46,19 @@ test.each([
 });
 
 test.each(['51,5074', '51,5,12', 'London'])('%s is no pair', (text) => expect(splitPair(text)).toBeUndefined());
+
+test.each([
+  { latitude: '31, 52', longitude: '74, 35', point: [31.52, 74.35] },
+  { latitude: '31.52', longitude: '74 .35', point: [31.52, 74.35] },
+  { latitude: '31. 52', longitude: '74 ,35', point: [31.52, 74.35] },
+  { latitude: '31, 74', longitude: ' ', point: [31, 74] },
+  { latitude: '51.5', longitude: '31.52, 74.35', point: [31.52, 74.35] },
+  { latitude: '31 N 74 E', longitude: '-0.1', point: [31, 74] },
+  { latitude: '31 52', longitude: '74 35', point: undefined },
+  { latitude: '31 .52', longitude: '', point: undefined },
+])('the fields $latitude and $longitude give $point', ({ point, ...texts }) => {
+  expect(readPoint(shareOutPair(texts)).point).toEqual(point && { latitude: point[0], longitude: point[1] });
+});
 
 test('any point reads back, whatever its digits, decimal mark and minus', () => {
   const degrees = (limit) => fc.integer({ min: -limit * 1e4, max: limit * 1e4 }).map((value) => value / 1e4);

@@ -10,6 +10,7 @@ const MAX_LENGTH = 80;
 const NUMBER = String.raw`(\d+(?:[.,]\d*)?|[.,]\d+)`;
 /** Degrees, then perhaps minutes and seconds, with a sign or a hemisphere on either side. */
 const ANGLE = new RegExp(`^([NSEW])? ?([+-])? ?${NUMBER} ?(?:° ?(?:${NUMBER} ?' ?(?:${NUMBER} ?")?)?)? ?([NSEW])?$`);
+const SPACED_DECIMAL_MARK = /(\d) ?([.,]) ?(\d)/;
 
 function tidy(text: string): string {
   return toWesternDigits(text)
@@ -29,7 +30,7 @@ function tidy(text: string): string {
 export function parseCoordinate(text: string, axis: Axis): number | CoordinateProblem {
   if (text.length > MAX_LENGTH) return 'unreadable';
   if (tidy(text) === '') return 'empty';
-  const match = ANGLE.exec(tidy(text));
+  const match = ANGLE.exec(tidy(text).replace(SPACED_DECIMAL_MARK, '$1$2$3'));
   if (!match) return 'unreadable';
   const [, before, sign, ...rest] = match;
   const [degrees = 0, minutes = 0, seconds = 0] = rest.slice(0, 3).map((part) => Number(part?.replace(',', '.') ?? 0));
@@ -46,8 +47,10 @@ export function parseCoordinate(text: string, axis: Axis): number | CoordinatePr
  * Text that reads as one number, such as `51,5074`, or that can be split in two ways, is no pair.
  */
 export function splitPair(text: string): Readonly<Record<Axis, string>> | undefined {
-  if (parseCoordinate(text, 'latitude') !== 'unreadable' || text.length > MAX_LENGTH) return undefined;
+  if (text.length > MAX_LENGTH) return undefined;
   const tidied = tidy(text);
+  if (ANGLE.test(tidied) && parseCoordinate(text, 'latitude') !== 'unreadable') return undefined;
+  if (/\d \.\d|\d\. \d/.test(tidied)) return undefined;
   // The plainest separator that splits the text decides.
   for (const separator of [/ ?[;/] ?|, /g, / ?, ?| /g]) {
     const splits = [...tidied.matchAll(separator)]
@@ -59,6 +62,21 @@ export function splitPair(text: string): Readonly<Record<Axis, string>> | undefi
     return /[EW]/.test(first) ? { latitude: second, longitude: first } : { latitude: first, longitude: second };
   }
   return undefined;
+}
+
+const FRACTION_OR_LETTER = /\d[.,]\d|[NSEW]/;
+
+/**
+ * The two fields' texts, once a pair pasted into either is shared out. While the other field holds something else,
+ * only an unmistakable pair replaces it: `31, 52` may as well be a decimal comma with a stray space.
+ */
+export function shareOutPair(texts: Readonly<Record<Axis, string>>): Readonly<Record<Axis, string>> {
+  const pairIn = (text: string, other: string): ReturnType<typeof splitPair> => {
+    const pair = splitPair(text);
+    const isAlone = tidy(other) === '' || tidy(other) === tidy(text);
+    return pair && (isAlone || Object.values(pair).every((half) => FRACTION_OR_LETTER.test(half))) ? pair : undefined;
+  };
+  return pairIn(texts.latitude, texts.longitude) ?? pairIn(texts.longitude, texts.latitude) ?? texts;
 }
 
 /** The point, or else what is wrong with each of its two texts. */

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { atom, useAtom } from 'jotai';
 import { useState, type ReactNode } from 'react';
-import { readPoint, splitPair, type Axis, type CoordinateProblem } from '@/domain/prayer/coordinates';
+import { readPoint, shareOutPair, type Axis, type CoordinateProblem } from '@/domain/prayer/coordinates';
 import { MAX_NAME_LENGTH } from '@/domain/prayer/place';
 import { showNotice } from '@/services/notices';
 import { Button } from '@/ui/button';
@@ -21,8 +21,7 @@ export function CoordinatesForm(): ReactNode {
   const [problems, setProblems] = useState<Partial<Record<Axis, CoordinateProblem>>>({});
 
   async function save(): Promise<void> {
-    // A pair may be pasted into either field.
-    const texts = { ...draft, ...(splitPair(draft.latitude) ?? splitPair(draft.longitude)) };
+    const texts = { ...draft, ...shareOutPair(draft) };
     const read = readPoint(texts);
     setDraft(texts);
     setProblems(read.problems);

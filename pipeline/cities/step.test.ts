@@ -20,6 +20,7 @@ test.each([
   ['makkah', 'Mecca', 'Asia/Riyadh'],
   ['القاهره', 'Cairo', 'Africa/Cairo'],
   ['لاہور', 'Lahore', 'Asia/Karachi'],
+  ['گوجرانوالہ', 'Gujranwala', 'Asia/Karachi'],
   ['juarez', 'Juarez', 'America/Ciudad_Juarez'],
 ])('%s finds %s in %s first', (query, name, timeZone) => {
   expect(searchCities(list, query)[0]).toMatchObject({ name, timeZone });

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import zoneAt from '@photostructure/tz-lookup';
 import { foldName, type CityList, type CityRow } from '@/domain/prayer/cities';
+import { CITY_NAMES } from '@/domain/prayer/city-names';
 import type { Step } from '../step';
-import { OTHER_NAMES } from './other-names';
 
 type Listed = [latitude: number, longitude: number, name: string, country: string, population: number, zone: string];
 
@@ -43,13 +43,13 @@ export function cityList(): CityList {
     zonesByCountry.set(country, (zonesByCountry.get(country) ?? new Set<string>()).add(zone));
   }
   const zones: string[] = [];
-  const unused = new Set(Object.keys(OTHER_NAMES));
+  const unused = new Set(Object.keys(CITY_NAMES));
   const cities = listed.map((city): CityRow => {
     const [latitude, longitude, name, country, population] = city;
     const zone = zoneOf(city, zonesByCountry.get(country)!);
     if (!zones.includes(zone)) zones.push(zone);
-    const others = unused.delete(`${country} ${name}`) ? OTHER_NAMES[`${country} ${name}`]!.split('|') : [];
-    const key = `|${[name, ...others].map(foldName).join('|')}|`;
+    const others = unused.delete(`${country} ${name}`) ? CITY_NAMES[`${country} ${name}`]! : [];
+    const key = `|${[...new Set([name, ...others].map(foldName))].join('|')}|`;
     const [north, east] = [Number(latitude.toFixed(3)), Number(longitude.toFixed(3))];
     return [name, key, north, east, country, zones.indexOf(zone), Math.round(population / 1000)];
   });

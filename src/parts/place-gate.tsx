@@ -7,7 +7,7 @@ import { useCallback, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { appSettings } from '@/device/app-settings';
 import type { Place } from '@/domain/prayer/place';
-import { locate, locateIfMissing, locatingAtom, refreshPlace } from '@/services/prayer/locate';
+import { isPlaceStaleAtom, locate, locateIfMissing, locatingAtom, refreshPlace } from '@/services/prayer/locate';
 import { placeAtom } from '@/services/prayer/place';
 import { Button } from '@/ui/button';
 import { Section } from '@/ui/section';
@@ -20,9 +20,8 @@ const openSettings = (): void => router.navigate('/settings/prayer');
 /** Says so if the user may no longer be at the place. */
 function PlaceDoubt({ place }: Readonly<{ place: Place }>): ReactNode {
   const { t } = useLingui();
-  const locating = useAtomValue(locatingAtom);
   const clockWarning = useClockWarning(place);
-  const isStale = place.located && (locating === 'denied' || locating === 'failed');
+  const isStale = useAtomValue(isPlaceStaleAtom);
   if (!clockWarning && !isStale) return null;
   return (
     <Section>

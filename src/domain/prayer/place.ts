@@ -15,7 +15,15 @@ export const placeSchema = v.object({
   country: v.pipe(v.string(), v.maxLength(2)),
   timeZone: v.pipe(v.string(), v.transform(usableZone), v.string('This device does not know the time zone.')),
   /** Present when the place follows the device: when it was last located, and the device's zone then. */
-  located: v.optional(v.object({ at: v.number(), deviceZone: v.string() })),
+  located: v.optional(
+    v.object({
+      at: v.number(),
+      deviceZone: v.string(),
+      /** The zone of the city that it was in, if any. */
+      localZone: v.optional(v.string()),
+      isZoneChosen: v.optional(v.boolean()),
+    }),
+  ),
 });
 
 export type Place = Readonly<v.InferOutput<typeof placeSchema>>;
@@ -48,4 +56,14 @@ export function needsLocating(place: Place, now: number, deviceZone: string, rec
 export function isOnAnotherClock({ timeZone, located }: Place, now: number, deviceZone: string): boolean {
   const isMeant = located ? located.deviceZone === deviceZone : FIXED_ZONES.includes(timeZone);
   return !isMeant && zoneOffsetMs(now, timeZone) !== zoneOffsetMs(now, deviceZone);
+}
+
+/** The zone of the people nearby, if an automatic place shows another clock, as on a phone that missed a flight. */
+export function missedLocalZone({ timeZone, located }: Place, now: number): string | undefined {
+  const zone = located?.localZone && !located.isZoneChosen ? usableZone(located.localZone) : undefined;
+  return zone && zoneOffsetMs(now, zone) !== zoneOffsetMs(now, timeZone) ? zone : undefined;
+}
+
+export function withChosenZone(place: Place, timeZone: string): Place {
+  return { ...place, timeZone, located: place.located && { ...place.located, isZoneChosen: true } };
 }

@@ -5,7 +5,7 @@ import { searchCities } from '@/domain/prayer/cities';
 import type { Place } from '@/domain/prayer/place';
 import { useCached } from '@/services/lazy-cache';
 import { cityList } from '@/services/prayer/cities';
-import { coordinatesText } from '@/services/prayer/names';
+import { coordinatesText, placeName } from '@/services/prayer/names';
 import { InTurn } from '@/ui/in-turn';
 import { Loading } from '@/ui/loading';
 import { Row } from '@/ui/row';
@@ -46,7 +46,7 @@ export function CitySearch(): ReactNode {
       {found.map((city, index) => (
         <InTurn key={index} share={1 / 5}>
           <Row
-            title={city.name}
+            title={placeName(city)}
             subtitle={`${list?.countries[city.country]} · ${coordinatesText(city)}`}
             onPress={() => choose(city)}
           />

@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { gregorianDate, type Day } from '@/domain/prayer/day';
 import { TIME_NAMES } from '@/domain/prayer/prayers';
@@ -21,8 +21,33 @@ export const TABLE_WIDTH = 316;
 /** Text may be set this much smaller than the user asks, to keep the columns. */
 const MOST_SHRINKING = 1.2;
 
+/** Days of the month, so that the columns' names are never far out of view. */
+const REPEAT_HEADER_BEFORE = [11, 21];
+
 type Props = Readonly<{ timetable: Timetable; days: readonly Day[]; today: Day; width: number }>;
 type RowProps = Pick<Props, 'timetable' | 'today'> & Readonly<{ day: Day; mostScale: number }>;
+
+function HeaderRow({ mostScale, isRepeat }: Readonly<{ mostScale: number; isRepeat?: boolean }>): ReactNode {
+  const { t } = useLingui();
+  return (
+    <View role="row" aria-hidden={isRepeat} style={[styles.row, styles.header]}>
+      {[t`Day`, ...TIME_NAMES.map(timeName)].map((title) => (
+        <Text
+          key={title}
+          role="columnheader"
+          size={11}
+          variant="label"
+          tone="accent"
+          align="center"
+          maxFontSizeMultiplier={mostScale}
+          style={styles.cell}
+        >
+          {title}
+        </Text>
+      ))}
+    </View>
+  );
+}
 
 function DayRow({ timetable, day, today, mostScale }: RowProps): ReactNode {
   const { colors } = useTheme();
@@ -73,25 +98,13 @@ export function MonthTable({ timetable, days, today, width }: Props): ReactNode 
         <MonthDays timetable={timetable} days={days} today={today} />
       ) : (
         <View role="table" aria-label={t`Month timetable`} style={styles.table}>
-          <View role="row" style={[styles.row, styles.header]}>
-            {[t`Day`, ...TIME_NAMES.map(timeName)].map((title) => (
-              <Text
-                key={title}
-                role="columnheader"
-                size={11}
-                variant="label"
-                tone="accent"
-                align="center"
-                maxFontSizeMultiplier={mostScale}
-                style={styles.cell}
-              >
-                {title}
-              </Text>
-            ))}
-          </View>
+          <HeaderRow mostScale={mostScale} />
           <EachInTurn share={1 / 4}>
             {days.map((day, index) => (
-              <DayRow key={index} timetable={timetable} day={day} today={today} mostScale={mostScale} />
+              <Fragment key={index}>
+                {REPEAT_HEADER_BEFORE.includes(index + 1) && <HeaderRow isRepeat mostScale={mostScale} />}
+                <DayRow timetable={timetable} day={day} today={today} mostScale={mostScale} />
+              </Fragment>
             ))}
           </EachInTurn>
         </View>

@@ -4,8 +4,9 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { appSettings } from '@/device/app-settings';
+import { withChosenZone } from '@/domain/prayer/place';
 import { showNotice } from '@/services/notices';
-import { locate, locatingAtom } from '@/services/prayer/locate';
+import { isPlaceStaleAtom, locate, locatingAtom } from '@/services/prayer/locate';
 import { coordinatesText, placeName } from '@/services/prayer/names';
 import { placeAtom } from '@/services/prayer/place';
 import { Row } from '@/ui/row';
@@ -19,7 +20,12 @@ import { ZoneRow } from './zone-row';
 export function PlaceSettings(): ReactNode {
   const { t } = useLingui();
   const place = useAtomValue(placeAtom);
-  const isSearching = useAtomValue(locatingAtom) === 'searching';
+  const locating = useAtomValue(locatingAtom);
+  const isStale = useAtomValue(isPlaceStaleAtom);
+  const isManual = !place?.located || isStale;
+  const aboutAutomatic = isStale
+    ? t`Your location could not be updated, so the last one known is used.`
+    : t`Times and reminders follow you when you travel`;
 
   async function setAutomatic(isOn: boolean): Promise<void> {
     if (!isOn) return void savePlace({ ...place!, located: undefined });
@@ -39,14 +45,16 @@ export function PlaceSettings(): ReactNode {
         <Toggle
           icon={LocateFixed}
           title={t`Automatic location`}
-          subtitle={isSearching ? t`Finding your location…` : t`Times and reminders follow you when you travel`}
+          subtitle={locating === 'searching' ? t`Finding your location…` : aboutAutomatic}
           value={!!place?.located}
           onChange={setAutomatic}
         />
-        {place && <ZoneRow value={place.timeZone} onChange={(timeZone) => savePlace({ ...place, timeZone })} />}
+        {place && (
+          <ZoneRow value={place.timeZone} onChange={(timeZone) => savePlace(withChosenZone(place, timeZone))} />
+        )}
       </Section>
-      {!place?.located && <CitySearch />}
-      {!place?.located && <CoordinatesForm />}
+      {isManual && <CitySearch />}
+      {isManual && <CoordinatesForm />}
     </>
   );
 }

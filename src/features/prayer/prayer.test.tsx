@@ -1,4 +1,5 @@
 import { fakeCompass } from '@/device/compass';
+import { deviceLocale } from '@/device/device-locale';
 import { deviceZone } from '@/device/device-zone';
 import { haptics } from '@/device/haptics';
 import { fakeLocation, location } from '@/device/location';
@@ -34,6 +35,7 @@ beforeEach(() => {
   jest.useFakeTimers({ now: Date.parse('2027-03-22T09:00Z'), doNotFake: ['setImmediate', 'nextTick'] });
   jest.clearAllMocks();
   deviceZone.mockReturnValue('Europe/London');
+  deviceLocale.tags.mockReturnValue(['en-GB']);
   Object.assign(fakeLocation, { permission: 'askable', agrees: false, point: undefined });
   Object.assign(fakeNotifications, { permission: 'askable', agrees: true, pending: new Map() });
 });
@@ -123,6 +125,38 @@ test('under the midnight sun every time says that it is an estimate, and at home
     await restartApp(link);
     expect(await screen.findByText('It is 19:00 there, but 18:00 on this device.')).toBeOnTheScreen();
   }
+});
+
+test('a phone that kept London’s clock in Lahore says so, until a zone is chosen', async () => {
+  Object.assign(fakeLocation, { permission: 'granted', point: { latitude: 31.558, longitude: 74.351 } });
+  await reinstallApp('/prayer');
+  await pass(1000);
+  expect(screen.getByText('It is 14:00 there, but 09:00 on this device.')).toBeOnTheScreen();
+  await press(/^Times are on this device’s clock, not that of Lahore/);
+  await press(/^Time zone/);
+  await press(/^Europe\/London/, 'radio');
+  jest.setSystemTime(Date.parse('2027-03-23T09:00Z'));
+  await restartApp('/prayer');
+  await pass(1000);
+  expect(require('@/services/prayer/place').getPlace().located.at).toBeGreaterThan(Date.parse('2027-03-23T08:00Z'));
+  expect(screen.queryByText(/^Times are on this device’s clock/)).toBeNull();
+});
+
+test('in Urdu a much-searched city has its Urdu name', async () => {
+  deviceLocale.tags.mockReturnValue(['ur-PK']);
+  await openInLondon();
+  expect(screen.getByText('لندن')).toBeOnTheScreen();
+});
+
+test('when an automatic place can no longer be updated, the offer to set one by hand leads to the form', async () => {
+  await openInLondon();
+  fakeLocation.permission = 'denied';
+  jest.setSystemTime(Date.parse('2027-03-23T09:00Z'));
+  await restartApp('/prayer');
+  await pass(1000);
+  await press(/^Set your location manually/);
+  await typePlace('31, 558', '74, 351');
+  expect(screen.getByText('Location set to Lahore.')).toBeOnTheScreen();
 });
 
 test('Prayer Times is back on today after the user has left it on another day', async () => {

@@ -92,7 +92,7 @@ export function QiblaCompass({ place, qibla }: Readonly<{ place: Place; qibla: Q
 }
 
 const styles = StyleSheet.create({
-  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.sm, columnGap: space.lg },
   figure: { flexGrow: 1, minWidth: 72 },
   value: { fontVariant: ['tabular-nums'] },
 });

@@ -1,25 +1,37 @@
 import { atom } from 'jotai';
 import { deviceZone } from '@/device/device-zone';
 import { location } from '@/device/location';
-import { describePoint } from '@/domain/prayer/cities';
+import { describePoint, zoneNear } from '@/domain/prayer/cities';
 import { needsLocating, type Place, type Point } from '@/domain/prayer/place';
 import { store } from '../store';
 import { cityList } from './cities';
-import { getPlace, setPlace } from './place';
+import { getPlace, placeAtom, setPlace } from './place';
 
 export type Locating = 'idle' | 'searching' | 'denied' | 'failed';
 
 /** How the last attempt to locate the device went. */
 export const locatingAtom = atom<Locating>('idle');
 
+/** Whether an automatic place could not be brought up to date. */
+export const isPlaceStaleAtom = atom(
+  (get): boolean => !!get(placeAtom)?.located && ['denied', 'failed'].includes(get(locatingAtom)),
+);
+
 async function adopt({ latitude, longitude }: Point, before: Place | undefined): Promise<void> {
-  const near = describePoint(await cityList.load('cities'), { latitude, longitude });
+  const list = await cityList.load('cities');
+  const near = describePoint(list, { latitude, longitude });
   // The user chose a place while the fix was on its way.
   if (getPlace() !== before && !getPlace()?.located) return;
   const [latest, zone] = [getPlace(), deviceZone()];
   // A zone that the user set holds until a border is crossed or the device changes its own.
   const keepsZone = latest?.located?.deviceZone === zone && latest.country === near.country;
-  const located = { at: Date.now(), deviceZone: zone };
+  const isZoneChosen = keepsZone && latest.located?.isZoneChosen;
+  const located = {
+    at: Date.now(),
+    deviceZone: zone,
+    localZone: zoneNear(list, { latitude, longitude }),
+    isZoneChosen,
+  };
   setPlace({ latitude, longitude, ...near, timeZone: keepsZone ? latest.timeZone : zone, located });
 }
 

@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import { cityName } from '@/domain/prayer/city-names';
 import type { Place } from '@/domain/prayer/place';
 import type { TimeName } from '@/domain/prayer/prayers';
 import { currentLocale } from '../locale';
@@ -29,4 +30,4 @@ export function coordinatesText(place: Place): string {
   return `${northward} ${eastward}`;
 }
 
-export const placeName = (place: Place): string => place.name || coordinatesText(place);
+export const placeName = (place: Place): string => cityName(place, currentLocale().language) || coordinatesText(place);

@@ -38,6 +38,9 @@ function Suggestion({ sitting }: Readonly<{ sitting: SittingId }>): ReactNode {
 /** On Home: the morning's or the evening's azkar, while it is their time. */
 export function AzkarSuggestion(): ReactNode {
   const [now, timetable] = [useMinute(), useTimetable()];
-  const sitting = azkarDueAt(now, timetable?.on(dayIn(now, timetable.timeZone)).times);
+  const dueBy = (daysAgo: number): SittingId | undefined =>
+    azkarDueAt(now, timetable?.on(dayIn(now, timetable.timeZone) - daysAgo).times);
+  // In a northern summer, yesterday's evening lasts past midnight.
+  const sitting = dueBy(0) ?? dueBy(1);
   return sitting && <Suggestion sitting={sitting} />;
 }

@@ -67,6 +67,14 @@ test('Home follows the prayer times of the place, and the evening azkar get a re
   expect(first).toMatchObject({ title: 'Evening azkar', link: '/collections/evening' });
 });
 
+test('where Isha falls after midnight, the evening azkar are offered past midnight too', async () => {
+  setClock('2027-06-21T00:10+02:00');
+  await reinstallApp('/');
+  const tromso = { latitude: 69.65, longitude: 18.96, name: 'Tromso', country: 'NO', timeZone: 'Europe/Oslo' };
+  await act(async () => require('@/services/prayer/place').setPlace(tromso));
+  expect(await screen.findByTestId('azkar-suggestion')).toHaveTextContent(/Evening Azkar/);
+});
+
 test('a dua that was found by search can be copied, and kept as a favourite', async () => {
   await reinstallApp('/collections');
   fireEvent.changeText(screen.getByLabelText('Search duas, azkar and Names'), 'leaving mosque');

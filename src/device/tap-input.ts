@@ -10,8 +10,4 @@ export const tapInput = {
     onAccessibilityAction: onTap,
     accessibilityActions: [{ name: 'activate' }],
   }),
-  /** Phones give no key events. Returns the function that stops listening. */
-  listenToSpaceBar: (_onTap: () => void): (() => void) => {
-    return () => {};
-  },
 };

@@ -21,23 +21,4 @@ export const tapInput: typeof native = {
       // Quick taps must not zoom the page.
       style: { touchAction: 'none', cursor: 'pointer' },
     }) as unknown as ViewProps,
-
-  listenToSpaceBar: (onTap) => {
-    // A button that was clicked keeps the focus, but only one reached by the Tab key is meant to get the space bar.
-    let hasTabbed = false;
-    function onKey(event: KeyboardEvent): void {
-      if (event.key === 'Tab') hasTabbed = true;
-      const isForControl = hasTabbed && document.activeElement !== document.body;
-      if (event.key !== ' ' || isForControl || document.querySelector('[aria-modal=true]')) return;
-      event.preventDefault();
-      event.stopPropagation();
-      if (event.type === 'keydown' && !event.repeat) onTap();
-    }
-    const stopper = new AbortController();
-    const options = { capture: true, signal: stopper.signal };
-    document.addEventListener('keydown', onKey, options);
-    document.addEventListener('keyup', onKey, options);
-    document.addEventListener('pointerdown', () => (hasTabbed = false), options);
-    return () => stopper.abort();
-  },
 };

@@ -69,6 +69,6 @@ export function parseTarget(text: string): number | null | undefined {
   const typed = toWesternDigits(text).trim();
   if (typed === '') return null;
   // A target is whole and has four digits at most, so a mark before the last three can only group thousands.
-  const target = parseWholeNumber(typed.replace(/^([1-9])[\s,.٬](\d{3})$/, '$1$2'));
+  const target = parseWholeNumber(typed.replace(/^([1-9])[\s,.٬،](\d{3})$/, '$1$2'));
   return target !== undefined && target >= 1 && target <= MAX_TARGET ? target : undefined;
 }

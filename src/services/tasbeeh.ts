@@ -34,8 +34,9 @@ export function saveCounter(counter: Counter): void {
 
 /** A count belongs to its phrase: another phrase starts a counter of its own, and the old one stays among the saved. */
 export function editActiveCounter(edited: Counter): void {
-  const { phrase, count } = store.get(activeCounterAtom);
-  const counter = edited.phrase !== phrase && count > 0 ? { ...edited, id: newId(), count: 0 } : edited;
+  const { phrase, ownPhrase, count } = store.get(activeCounterAtom);
+  const isAnother = edited.phrase !== phrase || (phrase === 'own' && edited.ownPhrase !== ownPhrase);
+  const counter = isAnother && count > 0 ? { ...edited, id: newId(), count: 0 } : edited;
   saveCounter(counter);
   store.set(activeCounterIdAtom, counter.id);
 }

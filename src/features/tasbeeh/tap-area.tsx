@@ -1,10 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
-import { useIsFocused } from 'expo-router';
 import { useAtomValue } from 'jotai';
-import { useLayoutEffect, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { tapInput } from '@/device/tap-input';
 import { stageOf } from '@/domain/tasbeeh';
+import { useShortcuts } from '@/parts/use-shortcuts';
 import { useLocale } from '@/services/locale';
 import { activeCounterAtom, countTap } from '@/services/tasbeeh';
 import { Text } from '@/ui/text';
@@ -14,12 +14,16 @@ import { PhraseText } from './phrase-text';
 import { usePhrases } from './use-phrases';
 
 const { style: inputStyle, ...input } = tapInput.props(countTap);
+const SHORTCUTS = { ' ': countTap };
 
 /** In a lower window, such as a phone on its side, the phrase goes beside the count. */
 const LEAST_UPRIGHT_HEIGHT = 520;
 
 /** In a window as large as a tablet's, the words grow with the ring. */
 const ROOMY = { width: 600, height: 760 };
+
+/** In a lower area, as on a small phone with the player open, the phrase is set smaller so that all of it shows. */
+const LEAST_FULL_HEIGHT = { upright: 380, onItsSide: 190 };
 
 /** The one part of the screen that is drawn again at a tap. */
 export function TapArea(): ReactNode {
@@ -30,9 +34,8 @@ export function TapArea(): ReactNode {
   const stage = stageOf(counter);
   const { width, height } = useWindowDimensions();
   const wording = usePhrases()({ ...counter, phrase: stage.phrase });
-  const isFocused = useIsFocused();
-  // A plain effect would run after the count shows, and miss a press in between.
-  useLayoutEffect(() => (isFocused ? tapInput.listenToSpaceBar(countTap) : undefined), [isFocused]);
+  const [areaHeight, setAreaHeight] = useState(Infinity);
+  useShortcuts(SHORTCUTS);
 
   const [count, done, target] = [counter.count, stage.count, stage.target ?? 0].map(formatDigits);
   function status(): string {
@@ -42,6 +45,7 @@ export function TapArea(): ReactNode {
   }
   const onItsSide = height < LEAST_UPRIGHT_HEIGHT && width > height;
   const scale = width >= ROOMY.width && height >= ROOMY.height ? 1.6 : 1;
+  const fit = Math.min(1, Math.max(0.6, areaHeight / LEAST_FULL_HEIGHT[onItsSide ? 'onItsSide' : 'upright']));
   return (
     <View
       {...input}
@@ -49,11 +53,12 @@ export function TapArea(): ReactNode {
       role="button"
       accessible
       tabIndex={0}
+      onLayout={({ nativeEvent }) => setAreaHeight(nativeEvent.layout.height)}
       aria-label={`${t`Count`}: ${count}. ${status()}. ${wording.name}`}
       style={[styles.area, onItsSide && styles.row, inputStyle, { backgroundColor: colors.feature }]}
     >
       <View style={[styles.phrase, onItsSide && styles.half]}>
-        <PhraseText {...wording} scale={scale} />
+        <PhraseText {...wording} scale={scale * fit} />
       </View>
       <View style={[styles.counting, onItsSide && styles.half]}>
         <View style={styles.dial}>

@@ -62,3 +62,14 @@ test('a bad target is refused, and another phrase leaves the old count among the
   await settle();
   expect(count()).toHaveTextContent('5');
 });
+
+test('another phrase of one’s own starts at zero too', () => {
+  for (const phrase of ['يا لطيف', 'يا رحيم']) {
+    press('Phrase and target');
+    press('My own phrase', 'radio');
+    fireEvent.changeText(screen.getByLabelText('Your phrase'), phrase);
+    press('Save');
+    tap(3);
+    expect(count()).toHaveTextContent('3');
+  }
+});

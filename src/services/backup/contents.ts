@@ -58,7 +58,6 @@ export const PARTS: readonly Part[] = [
   valuePart('reading', lessonPlaceAtom),
   valuePart('reading', recentPlacesAtom),
   listPart('tasbeeh', countersAtom, counterSchema),
-  valuePart('tasbeeh', activeCounterIdAtom),
   tablePart('devotions', favouritesTable),
   valuePart('devotions', sittingsAtom),
   tablePart('learning', wordMistakesTable, { ayahId: ayahIdSchema, word: whole(0, Infinity) }),
@@ -91,6 +90,7 @@ export const PARTS: readonly Part[] = [
   valuePart('settings', activeTranslationAtom),
   valuePart('settings', secondTranslationAtom),
   valuePart('settings', showTransliterationAtom),
+  valuePart('settings', activeCounterIdAtom),
 ];
 
 /** Tables and stored values that stay out, and why. */

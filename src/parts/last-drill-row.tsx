@@ -10,10 +10,10 @@ import { lastDrillAtom } from '@/services/player/settings';
 import { ayahName } from '@/services/quran-names';
 import { Row } from '@/ui/row';
 
-/** Starts a drill on its page. It is a lesson, so Continue stays where it is. */
+/** Starts a drill on its page. Continue and the lesson stay where they are. */
 export function beginDrill(drill: Drill): void {
   void startDrill(drill);
-  router.push(readingLink(drill.first, { for: 'lesson' }));
+  router.push(readingLink(drill.first, { for: 'drill' }));
 }
 
 export function LastDrillRow(): ReactNode {

@@ -36,6 +36,17 @@ export type DrillPlace = Readonly<{
   round: number;
 }>;
 
+export type DrillProgress = Pick<DrillPlace, 'newest' | 'repeat' | 'round'>;
+
+/** The place to go on from after a restart. Undefined if the progress cannot be this drill's, as after an import. */
+export function resumedPlace(drill: Drill, ayah: AyahId, progress: DrillProgress): DrillPlace | undefined {
+  const { newest, repeat, round } = progress;
+  const counts = (count: number, most: number): boolean => Number.isInteger(count) && count >= 1 && count <= most;
+  const isInRange = drill.first <= ayah && ayah <= newest && newest <= drill.last;
+  const fits = isInRange && counts(repeat, drill.repeats) && counts(round, drill.rounds ?? Infinity);
+  return fits ? { drill, newest, repeat, round, step: { ayah, part: 'ayah' } } : undefined;
+}
+
 /** The start of the work on an ayah. A basmala is heard on coming to its surah, and not on going back to repeat. */
 function learning(drill: Drill, newest: AyahId, round: number): DrillPlace {
   const ayah = drill.buildsUp ? drill.first : newest;

@@ -7,8 +7,8 @@ export function ayahLink(id: AyahId): string {
   return `/ayah/${surah}/${ayah}`;
 }
 
-/** What the reader is opened for, if not for plain reading. Each of these keeps a place of its own. */
-export const PURPOSES = ['lesson', 'revision', 'khatm'] as const;
+/** What the reader is opened for, if not for plain reading. None of these moves the place of another. */
+export const PURPOSES = ['lesson', 'drill', 'revision', 'khatm'] as const;
 export type Purpose = Readonly<{ for?: (typeof PURPOSES)[number]; plan?: string }>;
 
 /** Opens the reader to read on from an ayah. */

@@ -28,7 +28,7 @@ export function DrillScreen({ from, to }: Readonly<{ from?: string; to?: string 
   const lastDrill = useAtomValue(lastDrillAtom);
   const [lesson, reading] = [useAtomValue(lessonPlaceAtom), useAtomValue(readingPlaceAtom)];
   const [typed, setTyped] = useState(() => {
-    const first = parseAyahKey(from ?? '') ?? lesson ?? reading ?? FIRST_AYAH;
+    const first = parseAyahKey(from ?? '') ?? lesson ?? lastDrill?.last ?? reading ?? FIRST_AYAH;
     return {
       from: formatDigits(from ?? ayahKey(first)),
       to: formatDigits(to ?? ayahKey(pageRange(pageOf(first)).last)),

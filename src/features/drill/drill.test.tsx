@@ -36,6 +36,28 @@ test('a drill begun from the reader leaves Continue where it was, and the next s
   expect(screen.getByLabelText('From')).toHaveDisplayValue('2:1');
 });
 
+test('a drill cut short by a restart goes on as a drill, and leaves the lesson where it was', async () => {
+  await reinstallApp('/page/3?for=lesson');
+  await restartApp('/drill?from=113:4&to=113:5');
+  await press('Start the drill');
+  expect(await listenFor(6000)).toEqual(['113:4', '113:4']);
+  await restartApp('/drill');
+  expect(screen.getByLabelText('From')).toHaveDisplayValue('2:6');
+  await press('Play');
+  expect((await listenFor(99_000)).join(' ')).toBe('113:4 113:4 113:5 113:5 113:5');
+});
+
+test('words that were hidden stay hidden in the drill', async () => {
+  await reinstallApp('/page/1');
+  await press('Reading options');
+  await press('All');
+  fireEvent(screen.getByTestId('ayah-1-7'), 'accessibilityAction');
+  await settle();
+  await press('Drill from here');
+  await press('Start the drill');
+  expect(screen.getByRole('button', { name: 'Show all' })).toBeOnTheScreen();
+});
+
 test.each([
   { from: '67:5', to: '67:1', error: 'The end comes before the start.' },
   { from: '2:1', to: '4:1', error: 'A drill has at most 300 ayahs.' },

@@ -1,6 +1,7 @@
 // What the reader and the layouts need to know of the player. It imports nothing heavy, as they load it at start-up.
 import { atom } from 'jotai';
-import { nullable, object } from 'valibot';
+import { nullable, number, object, optional } from 'valibot';
+import type { DrillProgress } from '@/domain/audio/drill';
 import type { AyahId } from '@/domain/quran/ayah';
 import { ayahIdSchema } from '@/domain/quran/schemas';
 import { storedValue } from '../db/stored-value';
@@ -11,9 +12,14 @@ export const recitingAyahAtom = atom<AyahId | undefined>(undefined);
 export const isPlayingAtom = atom(false);
 
 /** Where listening stands, kept until the player is closed. */
-export const listeningPlaceAtom = storedValue<{ ayah: AyahId } | null>({
+export const listeningPlaceAtom = storedValue<{ ayah: AyahId; inLastDrill?: DrillProgress } | null>({
   key: 'listening-place',
-  schema: nullable(object({ ayah: ayahIdSchema })),
+  schema: nullable(
+    object({
+      ayah: ayahIdSchema,
+      inLastDrill: optional(object({ newest: ayahIdSchema, repeat: number(), round: number() })),
+    }),
+  ),
   initial: null,
 });
 

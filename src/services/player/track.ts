@@ -1,12 +1,13 @@
 import { atom, type Getter } from 'jotai';
 import { audioFileId, isDownloaded } from '@/domain/audio/download';
-import type { DrillPlace } from '@/domain/audio/drill';
+import { resumedPlace, type DrillPlace } from '@/domain/audio/drill';
 import { arrivingAt, surahOf, type Step } from '@/domain/audio/sequence';
 import type { AyahTiming } from '@/domain/audio/timings';
 import { audioFilesAtom } from '../audio/audio-files';
 import type { UnplayableReason } from '../audio/playable-surah';
 import { defaultReciterAtom } from '../audio/reciters';
 import { store } from '../store';
+import { lastDrillAtom } from './settings';
 import { isPlayingAtom, listeningPlaceAtom, playingClipAtom, recitingAyahAtom } from './state';
 
 /** A short recording that comes with the app, such as a Rabbana. */
@@ -19,16 +20,20 @@ const begunAtom = atom<Track | undefined>(undefined);
 
 /** What the player is on. After a restart, that is where it stood before. */
 export const trackAtom = atom((get): Track | undefined => {
-  const place = get(listeningPlaceAtom);
-  return get(begunAtom) ?? (place ? { step: arrivingAt(place.ayah) } : undefined);
+  const [begun, place] = [get(begunAtom), get(listeningPlaceAtom)];
+  if (begun || !place) return begun;
+  const last = get(lastDrillAtom);
+  const drill = last && place.inLastDrill && resumedPlace(last, place.ayah, place.inLastDrill);
+  return drill ? { drill, step: drill.step } : { step: arrivingAt(place.ayah) };
 });
 
 export function showTrack(track: Track | undefined): void {
-  const step = track && 'step' in track ? track.step : undefined;
+  const { step, drill }: Partial<Recitation> = track && 'step' in track ? track : {};
   store.set(begunAtom, track);
   store.set(recitingAyahAtom, step?.part === 'basmala' ? undefined : step?.ayah);
   store.set(playingClipAtom, track && 'clips' in track ? track.clips[track.index]!.id : undefined);
-  if (step) store.set(listeningPlaceAtom, { ayah: step.ayah });
+  const inLastDrill = drill && { newest: drill.newest, repeat: drill.repeat, round: drill.round };
+  if (step) store.set(listeningPlaceAtom, { ayah: step.ayah, inLastDrill });
 }
 
 export const problemAtom = atom<UnplayableReason | undefined>(undefined);

@@ -62,3 +62,39 @@ test('Go to puts its ayah at the top, however far away it is', async ({ page }) 
     await expect(button(page, `Menu of ayah ${surah}:${ayah}`)).toBeInViewport({ ratio: 0.9 });
   }
 });
+
+test('a slight scroll back leaves the place alone, and a longer one moves it', async ({ page }) => {
+  await openTranslation(page, '/page/3');
+  await page.waitForTimeout(1500);
+  await page.mouse.move(200, 400);
+  await page.mouse.wheel(0, -40);
+  await page.waitForTimeout(500);
+  await expect(page).toHaveURL(/page\/3$/);
+  await page.mouse.wheel(0, -100);
+  await expect(page).toHaveURL(/page\/2\?ayah=2(:|%3A)5$/);
+});
+
+test('turning the phone keeps the ayah at the top', async ({ page }) => {
+  await openTranslation(page, '/ayah/2/100');
+  await page.mouse.move(200, 300);
+  await page.mouse.wheel(0, 3000);
+  await expect(page).not.toHaveURL(/100$/);
+  await page.waitForTimeout(1500);
+  const place = Number(page.url().split('/').at(-1));
+  for (const [width, height] of [
+    [844, 390],
+    [390, 844],
+  ]) {
+    await page.setViewportSize({ width, height });
+    await page.waitForTimeout(1500);
+    await expect.poll(() => topAyah(page)).toBe(place);
+  }
+});
+
+test('in an ayah taller than the screen, the word revealed is kept in view', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 480 });
+  await openTranslation(page, '/page/48?for=revision');
+  for (let word = 0; word < 60; word++) await page.keyboard.press('Space', { delay: 30 });
+  await page.keyboard.press('m');
+  await expect(page.getByTestId('band-mistake')).toBeInViewport({ ratio: 0.9 });
+});

@@ -145,6 +145,40 @@ test('hidden words come back by key and by tap, and a mistake is still marked ne
   await expect(page.getByTestId('band-mistake')).toHaveCount(1);
 });
 
+test('the space bar reveals the next word, also after a click on Hide again', async ({ page }) => {
+  await page.goto('/page/3?for=revision');
+  await button(page, 'Hide again').click();
+  await page.keyboard.press('Space');
+  await expect(button(page, 'Mistake')).toBeEnabled();
+  await page.keyboard.press('Tab');
+  await page.keyboard.press('Space');
+  await expect(button(page, 'Mistake')).toBeHidden();
+});
+
+test('on a phone on its side, the page scrolls to the ayah sought and to each ayah revealed', async ({ page }) => {
+  await page.setViewportSize({ width: 844, height: 390 });
+  await page.goto('/ayah/2/16');
+  await expect(page.getByTestId('band-selected').first()).toBeInViewport({ ratio: 0.9 });
+  await page.goto('/page/3?for=revision');
+  await pageInView(page, 3);
+  await expect(page.getByTestId('ayah-2-12')).not.toBeInViewport();
+  for (let ayah = 6; ayah <= 12; ayah++) await button(page, 'Next ayah').click({ delay: 50 });
+  await expect(page.getByTestId('ayah-2-12')).toBeInViewport();
+});
+
+test('a spread shows the bookmark of its second page, and its notice covers no button', async ({ page }) => {
+  await page.goto('/page/4');
+  await button(page, 'Bookmark page').click();
+  await expect(button(page, 'Remove page bookmark')).toBeVisible();
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await page.goto('/page/3?for=revision');
+  await button(page, 'Remove page bookmark').click();
+  const [notice, bar] = await Promise.all(['notice', 'revision-bar'].map((id) => page.getByTestId(id).boundingBox()));
+  expect(notice.y + notice.height).toBeLessThan(bar.y);
+  await page.goto('/bookmarks');
+  await expect(page.getByText('No bookmarks yet.')).toBeVisible();
+});
+
 test('in a list, a tap reveals a hidden word and a long press on it opens the menu', async ({ page }) => {
   await page.goto('/page/3');
   await page.getByRole('switch', { name: 'Translation' }).click();

@@ -1,5 +1,5 @@
 import type { PageNumber } from '../quran/page-number';
-import type { Point, Size } from './layout';
+import type { Box, Point, Size } from './layout';
 import { PAGE_ASPECT } from './page-layout';
 
 const MOST_ZOOM = 4;
@@ -50,6 +50,20 @@ export function panned({ zoom, x, y }: Viewport, by: Point, { room, sheet }: Arr
     x: within(x + by.x, room.width - sheet.width * zoom, 0),
     y: within(y + by.y, room.height - sheet.height * zoom, 0),
   };
+}
+
+/** The least pan that shows a run of words on the sheet: all its lines if they fit, and always its first word. */
+export function panToShow(viewport: Viewport, words: readonly Box[], arrangement: Arrangement): Point {
+  const [{ zoom, x, y }, { room }] = [viewport, arrangement];
+  const [first, last] = [words[0], words.at(-1)];
+  if (!first || !last) return { x: 0, y: 0 };
+  const least = (start: number, end: number, length: number): number => Math.max(-start, Math.min(0, length - end));
+  const by = {
+    x: least(x + first.x * zoom, x + (first.x + first.width) * zoom, room.width),
+    y: least(y + first.y * zoom, y + (last.y + last.height) * zoom, room.height),
+  };
+  const moved = panned(viewport, by, arrangement);
+  return { x: moved.x - x, y: moved.y - y };
 }
 
 export const toSheetPoint = ({ zoom, x, y }: Viewport, point: Point): Point => ({

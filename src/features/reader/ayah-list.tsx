@@ -2,7 +2,9 @@ import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import BookText from 'lucide-react-native/icons/book-text';
-import { memo, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { memo, useLayoutEffect, useRef, useState, type ReactNode, type RefObject } from 'react';
+import { View } from 'react-native';
+import type { WordRef } from '@/domain/mushaf/layout';
 import type { AyahId } from '@/domain/quran/ayah';
 import { pageOf } from '@/domain/quran/pages';
 import { useArabicSize } from '@/parts/use-arabic-size';
@@ -17,24 +19,29 @@ import { useStableCallback } from '@/ui/use-stable-callback';
 import { AyahRow, RowAids, useRowShape } from './ayah-row';
 import type { ReadingAids } from './reading-aids';
 import { useListedAyahs } from './use-listed-ayahs';
+import { useScrollToRevealed } from './use-scroll-to-revealed';
 
 /** Once the list is sent somewhere, it moves by itself until no row has been measured for this long. */
 const SETTLING_MS = 1000;
 /** Keeps the last pixel of the ayah before out of view. */
 const PAST_THE_RULE = -2;
+/** The place goes back to the ayah before only once this much of it shows. */
+const SLIVER_DP = 100;
 
 type Props = Readonly<{ ayah: AyahId; isTranslated: boolean; onScrollTo: (ayah: AyahId) => void }>;
 
-const ScrollingAyahs = memo(function ScrollingAyahs({ ayah, isTranslated, onScrollTo }: Props): ReactNode {
-  const list = useRef<ListRef>(null);
+const ScrollingAyahs = memo(function ScrollingAyahs(props: Props & { list: RefObject<ListRef | null> }): ReactNode {
+  const { ayah, isTranslated, onScrollTo, list } = props;
   const { ayahs, openedAt, jumps, noteScrolledTo } = useListedAyahs(ayah);
   const first = ayahs[0]!;
   const shown = useRef<{ ayah?: AyahId; openedAt?: AyahId; settlesAt: number }>({ settlesAt: Infinity });
+  const firstVisible = useRef(ayah);
   const size = useArabicSize();
 
   const showPlace = useStableCallback(() => {
     const isNewList = shown.current.openedAt !== openedAt;
     shown.current = { ayah, openedAt, settlesAt: Date.now() + SETTLING_MS };
+    firstVisible.current = ayah;
     if (!isNewList)
       void list.current?.scrollToIndex({ index: ayah - first, animated: false, viewOffset: PAST_THE_RULE });
   });
@@ -43,11 +50,21 @@ const ScrollingAyahs = memo(function ScrollingAyahs({ ayah, isTranslated, onScro
   function keepSettling(): void {
     if (Date.now() < shown.current.settlesAt) shown.current.settlesAt = Date.now() + SETTLING_MS;
   }
+  function isSliver(top: AyahId): boolean {
+    const state = list.current?.getState();
+    return !!state && state.positionAtIndex(top + 1 - first) - state.scroll < SLIVER_DP;
+  }
+  function followScroll(): void {
+    const [top, { ayah: place = top, settlesAt }] = [firstVisible.current, shown.current];
+    if (Date.now() < settlesAt || top === place || (top === place - 1 && isSliver(top))) return;
+    shown.current.ayah = top;
+    noteScrolledTo(top);
+    onScrollTo(top);
+  }
   function onFirstVisible({ item }: { item: AyahId }): void {
-    if (Date.now() < shown.current.settlesAt || item === shown.current.ayah) return;
-    shown.current.ayah = item;
-    noteScrolledTo(item);
-    onScrollTo(item);
+    if (Date.now() < shown.current.settlesAt) return;
+    firstVisible.current = item;
+    followScroll();
   }
   return (
     <List
@@ -63,13 +80,18 @@ const ScrollingAyahs = memo(function ScrollingAyahs({ ayah, isTranslated, onScro
       initialScrollIndex={{ index: openedAt - first, viewOffset: PAST_THE_RULE }}
       onItemSizeChanged={keepSettling}
       onUserScroll={() => (shown.current.settlesAt = 0)}
+      onScroll={followScroll}
       onFirstVisibleItemChanged={onFirstVisible}
     />
   );
 });
 
 /** The translation view and large print, which scroll through the whole Quran. */
-export function AyahList({ aids, ...props }: Props & Readonly<{ aids: ReadingAids }>): ReactNode {
+export function AyahList({
+  aids,
+  revealed,
+  ...props
+}: Props & Readonly<{ aids: ReadingAids; revealed?: WordRef }>): ReactNode {
   const { t } = useLingui();
   const translation = useAtomValue(activeTranslationAtom);
   // The list opens once its first rows can take their true heights.
@@ -79,6 +101,8 @@ export function AyahList({ aids, ...props }: Props & Readonly<{ aids: ReadingAid
   if (typeface && page && !hasOpened) setOpened(true);
   // When all rows change their heights, only a new list keeps the place.
   const rowShape = useRowShape();
+  const [list, frame] = [useRef<ListRef>(null), useRef<View>(null)];
+  const rowAids = useScrollToRevealed(aids, revealed, list, frame);
 
   if (props.isTranslated && !translation) {
     const action = { label: t`Translation Settings`, onPress: () => router.push('/settings/translation') };
@@ -93,10 +117,12 @@ export function AyahList({ aids, ...props }: Props & Readonly<{ aids: ReadingAid
   }
   if (!hasOpened || (props.isTranslated && !texts)) return <Loading />;
   return (
-    <RowAids value={aids}>
-      <InTurn>
-        <ScrollingAyahs key={rowShape} {...props} />
-      </InTurn>
-    </RowAids>
+    <View ref={frame} collapsable={false} style={{ flex: 1 }}>
+      <RowAids value={rowAids}>
+        <InTurn>
+          <ScrollingAyahs key={rowShape} list={list} {...props} />
+        </InTurn>
+      </RowAids>
+    </View>
   );
 }

@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { useAtomValue } from 'jotai';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { createContext, memo, use, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ayahKey, ayahRef, type AyahId } from '@/domain/quran/ayah';
 import { juzOf, juzRange } from '@/domain/quran/divisions';
 import { pageOf, pageRange } from '@/domain/quran/pages';
@@ -17,9 +17,10 @@ import { juzName, pageName } from '@/services/quran-names';
 import { translationSizeAtom } from '@/services/text-size';
 import { activeTranslationAtom, secondTranslationAtom, showTransliterationAtom } from '@/services/translations';
 import { Divider } from '@/ui/divider';
+import { useFontScale } from '@/ui/font-scale';
 import { IconButton } from '@/ui/icon-button';
 import { Text } from '@/ui/text';
-import { space } from '@/ui/theme';
+import { COLUMN_WIDTH, space } from '@/ui/theme';
 import { ayahButtonProps } from './ayah-targets';
 import type { ReadingAids } from './reading-aids';
 
@@ -44,9 +45,10 @@ function beginnings(ayah: AyahId): string[] {
   ];
 }
 
-/** Changes with each setting that a row's height depends on. */
+/** Changes with all that a row's height depends on. */
 export function useRowShape(): string {
-  const sizes = [useArabicSize(), useAtomValue(translationSizeAtom)];
+  const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH);
+  const sizes = [useArabicSize(), useAtomValue(translationSizeAtom), useFontScale(), width];
   const texts = [useAtomValue(activeTranslationAtom), useAtomValue(secondTranslationAtom)];
   return [...sizes, ...texts, useAtomValue(showTransliterationAtom)].join();
 }

@@ -71,5 +71,5 @@ export function HideBar({ hide, hiding, inView, turnOnward, onReveal }: Props): 
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+  bar: { flexDirection: 'row', flexShrink: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
 });

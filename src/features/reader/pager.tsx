@@ -11,8 +11,9 @@ import {
 } from 'react';
 import { StyleSheet } from 'react-native';
 import { haptics } from '@/device/haptics';
-import { wordAt, type PlacedWord, type Point } from '@/domain/mushaf/layout';
+import { wordAt, type PlacedWord, type Point, type WordRef } from '@/domain/mushaf/layout';
 import { pageLeft, pagesOnSheet, toSheetPoint, turnOfSwipe, type Arrangement } from '@/domain/mushaf/viewport';
+import type { AyahId } from '@/domain/quran/ayah';
 import { PAGE_COUNT, toPageNumber, type PageNumber } from '@/domain/quran/page-number';
 import { useShortcuts } from '@/parts/use-shortcuts';
 import { loadPage } from '@/services/mushaf';
@@ -24,11 +25,15 @@ import { GLIDE_MS, PageMotion } from './page-motion';
 import type { ReadingAids } from './reading-aids';
 import { InViewContext, SheetRow } from './sheet-row';
 import { useDrawnSheets } from './use-drawn-sheets';
+import { usePanToWords } from './use-pan-to-words';
 
 export type PagerControls = Readonly<{ zoomBy: (factor: number) => void }>;
 
 type Props = Readonly<{
   page: PageNumber;
+  /** The reader's place on the page, and the word last revealed. Both are kept in view. */
+  ayah: AyahId;
+  revealed?: WordRef;
   /** A page that the reader is likely to jump to, which is drawn ahead. */
   expected?: PageNumber;
   arrangement: Arrangement;
@@ -52,7 +57,8 @@ function readAround(page: PageNumber): void {
   }
 }
 
-export function Pager({ page, expected, arrangement, aids, onTurn, onTap, onShown, ref }: Props): ReactNode {
+export function Pager(props: Props): ReactNode {
+  const { page, ayah, revealed, expected, arrangement, aids, onTurn, onTap, onShown, ref } = props;
   const { room, pagesPerSheet } = arrangement;
   const glides = !useReducedMotion();
   const [motion] = useState(() => new PageMotion());
@@ -78,6 +84,9 @@ export function Pager({ page, expected, arrangement, aids, onTurn, onTap, onShow
     motion.panBy(pannedSheet.current === sheet ? { x: 0, y: 0 } : { x: -Infinity, y: Infinity }, arrangement);
     pannedSheet.current = sheet;
   }, [motion, sheet, arrangement]);
+  const shown = { pages: pagesOnSheet(sheet, arrangement), layouts, arrangement, motion, glides };
+  usePanToWords({ ayah }, shown);
+  usePanToWords(revealed, shown);
   useEffect(() => afterPaint(() => readAround(page), REST_MS), [page]);
 
   function zoomTo(zoom: number, focus: Point): void {

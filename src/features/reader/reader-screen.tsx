@@ -16,6 +16,7 @@ import type { WordRef } from '@/domain/mushaf/layout';
 import { AYAH_COUNT, FIRST_AYAH, type AyahId, type AyahRange } from '@/domain/quran/ayah';
 import type { Purpose } from '@/domain/quran/links';
 import { pageRange } from '@/domain/quran/pages';
+import { FootBars } from '@/parts/foot-bars';
 import { useKeepAwake } from '@/parts/use-keep-awake';
 import { useShortcuts } from '@/parts/use-shortcuts';
 import { toggleBookmark } from '@/services/bookmarks';
@@ -39,6 +40,9 @@ import { useReadingAids } from './use-reading-aids';
 const AyahList = lazyPart(async () => (await import('./ayah-list')).AyahList);
 const HideBar = lazyPart(async () => (await import('./hide-bar')).HideBar);
 const ReaderSheets = lazyPart(async () => (await import('./reader-sheets')).ReaderSheets);
+
+/** A phone on its side, which has width to spare for two bars but no height. */
+const LOW_WINDOW = { width: 640, height: 500 };
 
 /** What other features get to draw their bars at the foot of the reader. */
 export type FootProps = Readonly<{
@@ -74,8 +78,7 @@ function OpenReader({ link, Foot }: Readonly<{ link: ReaderLink; Foot: Props['Fo
 
   const reader = useReader(link, room);
   const { ayah, view, onSheet, turn } = reader;
-  const isRevising = link.purpose.for === 'revision';
-  const hide = useHideAndReveal(isRevising);
+  const hide = useHideAndReveal(link.purpose.for);
   const pager = useRef<PagerControls>(null);
   const [sheet, setSheet] = useState<OpenSheet>();
   const [showsToolbar, setShowsToolbar] = useState(true);
@@ -89,17 +92,18 @@ function OpenReader({ link, Foot }: Readonly<{ link: ReaderLink; Foot: Props['Fo
     explainWord: useCallback((word: WordRef) => setSheet({ kind: 'tajweed', word }), []),
   });
 
+  // A spread is bookmarked by its second page too.
+  const bookmarked = [ayah, onSheet.last].find((on) => marks.bookmarks.has(bookmarkId({ kind: 'page', ayah: on })));
   const actions: Record<ToolbarAction, () => void> = {
     next: () => turn(1),
     previous: () => turn(-1),
-    bookmark: () => void toggleBookmark({ kind: 'page', ayah }),
+    bookmark: () => void toggleBookmark({ kind: 'page', ayah: bookmarked ?? ayah }),
     'go-to': () => setSheet({ kind: 'go-to' }),
     translation: reader.toggleTranslation,
     play: reader.togglePlay,
   };
   const act = useStableCallback((action: ToolbarAction) => actions[action]());
   const openOptions = useCallback(() => startTransition(() => setSheet({ kind: 'options' })), []);
-  const isBookmarked = marks.bookmarks.has(bookmarkId({ kind: 'page', ayah }));
   useKeepAwake();
   useShortcuts({
     ArrowLeft: actions.next,
@@ -113,8 +117,7 @@ function OpenReader({ link, Foot }: Readonly<{ link: ReaderLink; Foot: Props['Fo
 
   const { first, last } = view === 'page' ? onSheet : { first: ayah, last: ayah };
   const inHeader = useAfterPaint(useMemo(() => ({ first, last }), [first, last]));
-  // The page being revised may be the second of a spread.
-  const recitedFrom = isRevising ? pageRange(reader.page).first : onSheet.first;
+  const isLow = window.height < LOW_WINDOW.height && window.width >= LOW_WINDOW.width;
   return (
     <View role="main" style={[styles.fill, padding, { backgroundColor: colors.page }]}>
       <ReaderHeader {...inHeader} onOptions={openOptions} />
@@ -124,6 +127,8 @@ function OpenReader({ link, Foot }: Readonly<{ link: ReaderLink; Foot: Props['Fo
             <Pager
               ref={pager}
               page={reader.page}
+              ayah={ayah}
+              revealed={hide.lastRevealed}
               expected={sheet?.kind === 'go-to' ? sheet.expected : undefined}
               arrangement={reader.arrangement}
               aids={aids}
@@ -137,30 +142,35 @@ function OpenReader({ link, Foot }: Readonly<{ link: ReaderLink; Foot: Props['Fo
               ayah={ayah}
               isTranslated={view === 'translation'}
               aids={aids}
+              revealed={hide.lastRevealed}
               onScrollTo={reader.moveTo}
             />
           )}
         </View>
       </View>
-      <Foot purpose={link.purpose} onSheet={onSheet} jumpTo={reader.jumpTo} hideAgain={() => hide.hide(true)} />
-      {hide.hiding && (
-        <HideBar
-          hide={hide}
-          hiding={hide.hiding}
-          inView={{ first: view === 'page' ? recitedFrom : ayah, last: onSheet.last }}
-          turnOnward={actions.next}
-          onReveal={reader.moveTo}
-        />
-      )}
-      {(showsToolbar || view !== 'page') && (
-        <ReaderToolbar
-          isFirst={onSheet.first === FIRST_AYAH}
-          isLast={onSheet.last === AYAH_COUNT}
-          isBookmarked={isBookmarked}
-          isTranslated={view === 'translation'}
-          onAction={act}
-        />
-      )}
+      <FootBars>
+        <Foot purpose={link.purpose} onSheet={onSheet} jumpTo={reader.jumpTo} hideAgain={() => hide.hide(true)} />
+        <View style={isLow && styles.sideBySide}>
+          {hide.hiding && (
+            <HideBar
+              hide={hide}
+              hiding={hide.hiding}
+              inView={{ first: view === 'page' ? pageRange(reader.page).first : ayah, last: onSheet.last }}
+              turnOnward={actions.next}
+              onReveal={reader.moveTo}
+            />
+          )}
+          {(showsToolbar || view !== 'page') && (
+            <ReaderToolbar
+              isFirst={onSheet.first === FIRST_AYAH}
+              isLast={onSheet.last === AYAH_COUNT}
+              isBookmarked={!!bookmarked}
+              isTranslated={view === 'translation'}
+              onAction={act}
+            />
+          )}
+        </View>
+      </FootBars>
       {sheet && (
         <ReaderSheets
           sheet={sheet}
@@ -174,4 +184,8 @@ function OpenReader({ link, Foot }: Readonly<{ link: ReaderLink; Foot: Props['Fo
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, text: { flex: 1, borderTopWidth: 1, borderBottomWidth: 1 } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  text: { flex: 1, borderTopWidth: 1, borderBottomWidth: 1 },
+  sideBySide: { flexDirection: 'row', justifyContent: 'center' },
+});

@@ -66,5 +66,5 @@ export const ReaderToolbar = memo(function ReaderToolbar(props: Props): ReactNod
 });
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+  bar: { flexDirection: 'row', flexShrink: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
 });

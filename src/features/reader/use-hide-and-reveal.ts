@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 import { isHidden, revealAyah, revealWord, type Hiding } from '@/domain/hifz/hiding';
 import type { WordRef } from '@/domain/mushaf/layout';
+import type { Purpose } from '@/domain/quran/links';
 import { recitingAyahAtom } from '@/services/player/state';
 import { store } from '@/services/store';
 
@@ -16,11 +17,26 @@ export type HideAndReveal = Readonly<{
   tap: (word: WordRef & { isMarker?: boolean }) => boolean;
 }>;
 
-export function useHideAndReveal(startsHidden: boolean): HideAndReveal {
-  const [hiding, setHiding] = useState<Hiding | undefined>(
-    startsHidden ? { keepsFirstWords: true, revealed: new Set() } : undefined,
-  );
+/** How each open reader that hides words hides them, the latest last. */
+const openModes = new Set<Pick<Hiding, 'keepsFirstWords'>>();
+
+/** Revision starts hidden, and a drill as the reader that it was begun from. */
+function hidingAtStart(purpose: Purpose['for']): Hiding | undefined {
+  const mode = purpose === 'revision' ? { keepsFirstWords: true } : purpose === 'drill' && [...openModes].at(-1);
+  return mode ? { ...mode, revealed: new Set() } : undefined;
+}
+
+export function useHideAndReveal(purpose: Purpose['for']): HideAndReveal {
+  const [hiding, setHiding] = useState(() => hidingAtStart(purpose));
   const [lastRevealed, setLastRevealed] = useState<WordRef>();
+
+  const keepsFirstWords = hiding?.keepsFirstWords;
+  useEffect(() => {
+    if (keepsFirstWords === undefined) return;
+    const mode = { keepsFirstWords };
+    openModes.add(mode);
+    return () => void openModes.delete(mode);
+  }, [keepsFirstWords]);
 
   useEffect(
     () =>
@@ -45,8 +61,8 @@ export function useHideAndReveal(startsHidden: boolean): HideAndReveal {
     [hiding, reveal],
   );
 
-  function hide(keepsFirstWords: boolean): void {
-    setHiding({ keepsFirstWords, revealed: new Set() });
+  function hide(keepsFirst: boolean): void {
+    setHiding({ keepsFirstWords: keepsFirst, revealed: new Set() });
     setLastRevealed(undefined);
   }
   return { hiding, lastRevealed, hide, showAll: () => setHiding(undefined), reveal, tap };

@@ -8,6 +8,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFirstHistoryEntry } from '@/device/first-history-entry';
+import { FootBars } from '@/parts/foot-bars';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { COLUMN_WIDTH, radius, space, useTheme } from '@/ui/theme';
@@ -56,12 +57,14 @@ function TabBar({ state, navigation, insets, children }: BottomTabBarProps & { c
   };
   return (
     <View role="navigation" style={[styles.bar, ground]}>
-      {children}
-      <View role="tablist" style={styles.tabs}>
-        {TABS.map((tab) => (
-          <Tab key={tab.name} {...tab} isOpen={tab.name === openName} onOpen={open} />
-        ))}
-      </View>
+      <FootBars>
+        {children}
+        <View role="tablist" style={styles.tabs}>
+          {TABS.map((tab) => (
+            <Tab key={tab.name} {...tab} isOpen={tab.name === openName} onOpen={open} />
+          ))}
+        </View>
+      </FootBars>
     </View>
   );
 }

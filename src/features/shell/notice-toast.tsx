@@ -4,20 +4,17 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { dismissNotice, noticeAtom } from '@/services/notices';
+import { dismissNotice, footHeightAtom, noticeAtom } from '@/services/notices';
 import { IconButton } from '@/ui/icon-button';
 import { Text } from '@/ui/text';
 import { radius, space, TOUCH_SIZE, useTheme } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 
-/** Clear of the tab bar and of the reader's toolbar. */
-const ABOVE_BARS = 76;
-
 export function NoticeToast(): ReactNode {
   const { t } = useLingui();
   const { colors } = useTheme();
   const notice = useAtomValue(noticeAtom);
-  const bottom = useSafeAreaInsets().bottom + ABOVE_BARS;
+  const bottom = useSafeAreaInsets().bottom + useAtomValue(footHeightAtom) + space.md;
   useEffect(() => {
     if (notice) AccessibilityInfo.announceForAccessibility(notice.message);
   }, [notice]);

@@ -72,6 +72,19 @@ test('Android’s Back closes the topmost dialog, and asks before it drops a cha
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
+test('the browser’s Back asks before it drops a change in a dialog', async ({ page, context }) => {
+  await page.goto('/');
+  await button(page, 'Tasbeeh').click();
+  await button(page, 'Phrase and target').click();
+  await page.getByLabel('Target', { exact: true }).fill('7');
+  // `goBack` would wait for a navigation.
+  const session = await context.newCDPSession(page);
+  const { entries, currentIndex } = await session.send('Page.getNavigationHistory');
+  await session.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+  await expect(page.getByText('Discard changes?')).toBeVisible();
+  await expect(page).toHaveURL(/tasbeeh$/);
+});
+
 test('a search is kept though its result is opened at once, and a sheet stays with its own screen', async ({
   page,
 }) => {

@@ -48,5 +48,5 @@ export function Choice<T>({ label, options, value, onChange, layout = 'rows' }: 
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  chip: { flexGrow: 1 },
+  chip: { flexGrow: 1, paddingHorizontal: space.sm },
 });

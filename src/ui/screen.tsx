@@ -21,7 +21,7 @@ type Props = Readonly<{
 }>;
 
 export function Screen({ title, isRoot, actions, pinned, scroll = true, children }: Props): ReactNode {
-  const { colors } = useTheme();
+  const { colors, language } = useTheme();
   const insets = useSafeAreaInsets();
   useWindowTitle(title);
   const ground = {
@@ -31,7 +31,7 @@ export function Screen({ title, isRoot, actions, pinned, scroll = true, children
   };
   return (
     <KeyboardAvoidingView role="main" behavior="padding" style={[styles.fill, ground]}>
-      <View style={[styles.column, styles.header]}>
+      <View style={[styles.column, styles.header, language === 'ur' && styles.urduHeader]}>
         {!isRoot && <BackButton />}
         <Text
           role="heading"
@@ -62,6 +62,8 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
   header: { flexDirection: 'row', alignItems: 'center', minHeight: 56, paddingHorizontal: space.xs },
+  // Nastaliq's tallest letters rise above their line.
+  urduHeader: { paddingTop: space.sm },
   rootTitle: { paddingHorizontal: space.md },
   pinned: { paddingHorizontal: space.lg, paddingBottom: space.sm, gap: space.sm },
   content: { flexGrow: 1, padding: space.lg, paddingTop: space.xs, paddingBottom: space.xxl, gap: space.lg },

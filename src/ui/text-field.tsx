@@ -19,7 +19,7 @@ type Props = TextInputProps & {
 };
 
 export function TextField({ label, hideLabel, hint, error, icon, action, style, ...input }: Props): ReactNode {
-  const { colors, isDark, language } = useTheme();
+  const { colors, isDark, language, direction } = useTheme();
   const edge = { backgroundColor: colors.surface, borderColor: error ? colors.danger : colors.outline };
   return (
     <View style={styles.field}>
@@ -38,6 +38,7 @@ export function TextField({ label, hideLabel, hint, error, icon, action, style, 
           style={[
             styles.input,
             language === 'ur' && styles.urdu,
+            direction === 'rtl' && !input.value && styles.emptyRtl,
             input.multiline && styles.multiline,
             { color: colors.ink, fontSize: 16 * textScale(input.maxFontSizeMultiplier) },
             style,
@@ -61,5 +62,7 @@ const styles = StyleSheet.create({
   input: { flex: 1, minWidth: 0, minHeight: TOUCH_SIZE, padding: space.md, borderRadius: radius.md },
   // Nastaliq's own line is tall enough to need little padding.
   urdu: { fontFamily: 'Nastaliq', paddingVertical: space.xs },
+  // A field takes the direction of its text, and with none it would start on the left.
+  emptyRtl: { textAlign: 'right' },
   multiline: { minHeight: 96, textAlignVertical: 'top' },
 });

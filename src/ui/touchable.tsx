@@ -13,13 +13,15 @@ import { TOUCH_SIZE } from './theme';
 
 export type TouchableProps = Omit<PressableProps, 'style' | 'onPress'> & {
   onPress: () => void;
+  /** For a control whose press changes what it does, such as Download to Cancel. A double tap then does one job. */
+  job?: string;
   style?: StyleProp<ViewStyle>;
   ref?: Ref<View>;
 };
 
 /** The base of every control: large enough for a thumb, and showing that it is pressed or disabled. */
-export function Touchable({ role = 'button', style, onPress, disabled, ...rest }: TouchableProps): ReactNode {
-  const id = useId();
+export function Touchable({ role = 'button', style, onPress, job = '', disabled, ...rest }: TouchableProps): ReactNode {
+  const id = useId() + job;
   // React Native Web lets the space bar press buttons only.
   const spaceBar = role !== 'button' && {
     onKeyDown: (event: KeyboardEvent) => {

@@ -69,7 +69,7 @@ export const DownloadRow = memo(function DownloadRow({ reciter, surah, request }
                 label={t`Play ${name}`}
                 onPress={play}
               />
-              <IconButton tone="muted" {...action} />
+              <IconButton tone="muted" job={action.label} {...action} />
             </>
           )
         }

@@ -1,6 +1,6 @@
 import { listenFor, press, serveRecitation } from '@test/fake-recitation';
 import { reinstallApp, restartApp, settle } from '@test/render-app';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { served } from '@/device/audio-backend';
 import { sound } from '@/device/audio-player';
 import { setConnection } from '@/device/network';
@@ -44,6 +44,18 @@ test('a juz downloads its surahs, and Delete asks and then frees them', async ()
   await press('Delete');
   expect(row(2)).toHaveTextContent(/Not downloaded/);
   expect([...disk.files.keys()].sort()).toEqual(['husary.3.json', 'husary.3.mp3']);
+});
+
+test('a double tap on Download does not cancel it', async () => {
+  hold('audio/husary/001.mp3');
+  await reinstallApp('/downloads/husary');
+  const clock = jest.spyOn(performance, 'now').mockReturnValue(performance.now());
+  for (const name of ['Download Al-Fatihah', 'Cancel downloading Al-Fatihah']) {
+    fireEvent.press(screen.getByLabelText(name), { nativeEvent: { pageX: 360, pageY: 200 } });
+    await settle();
+  }
+  clock.mockRestore();
+  expect(screen.getByLabelText('Cancel downloading Al-Fatihah')).toBeOnTheScreen();
 });
 
 test('two run at a time, Cancel leaves nothing, and the queue goes on after a kill', async () => {

@@ -74,20 +74,19 @@ test('a slight scroll back leaves the place alone, and a longer one moves it', a
   await expect(page).toHaveURL(/page\/2\?ayah=2(:|%3A)5$/);
 });
 
-test('turning the phone keeps the ayah at the top', async ({ page }) => {
-  await openTranslation(page, '/ayah/2/100');
-  await page.mouse.move(200, 300);
-  await page.mouse.wheel(0, 3000);
-  await expect(page).not.toHaveURL(/100$/);
+test('turning the phone in the middle of a long ayah stays on that ayah', async ({ page }) => {
+  await openTranslation(page, '/ayah/2/282');
   await page.waitForTimeout(1500);
-  const place = Number(page.url().split('/').at(-1));
+  await page.mouse.move(200, 300);
+  await page.mouse.wheel(0, 1300);
+  await expect(button(page, 'Menu of ayah 2:282')).not.toBeInViewport();
   for (const [width, height] of [
     [844, 390],
     [390, 844],
   ]) {
     await page.setViewportSize({ width, height });
     await page.waitForTimeout(1500);
-    await expect.poll(() => topAyah(page)).toBe(place);
+    await expect.poll(() => topAyah(page)).toBe(282);
   }
 });
 

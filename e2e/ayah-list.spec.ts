@@ -96,4 +96,9 @@ test('in an ayah taller than the screen, the word revealed is kept in view', asy
   for (let word = 0; word < 60; word++) await page.keyboard.press('Space', { delay: 30 });
   await page.keyboard.press('m');
   await expect(page.getByTestId('band-mistake')).toBeInViewport({ ratio: 0.9 });
+
+  await button(page, 'Hide again').click();
+  await page.keyboard.press('Space');
+  await button(page, 'Mistake').click();
+  await expect(page.getByTestId('band-mistake').first()).toBeInViewport({ ratio: 0.9 });
 });

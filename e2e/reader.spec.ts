@@ -157,13 +157,29 @@ test('the space bar reveals the next word, also after a click on Hide again', as
 
 test('on a phone on its side, the page scrolls to the ayah sought and to each ayah revealed', async ({ page }) => {
   await page.setViewportSize({ width: 844, height: 390 });
-  await page.goto('/ayah/2/16');
-  await expect(page.getByTestId('band-selected').first()).toBeInViewport({ ratio: 0.9 });
+  for (const link of ['/ayah/2/16', '/ayah/2/1']) {
+    await page.goto(link);
+    await expect(page.getByTestId('band-selected').first()).toBeInViewport({ ratio: 0.9 });
+  }
   await page.goto('/page/3?for=revision');
   await pageInView(page, 3);
   await expect(page.getByTestId('ayah-2-12')).not.toBeInViewport();
   for (let ayah = 6; ayah <= 12; ayah++) await button(page, 'Next ayah').click({ delay: 50 });
   await expect(page.getByTestId('ayah-2-12')).toBeInViewport();
+  await button(page, 'Hide again').click();
+  await expect(page.getByTestId('ayah-2-6')).toBeInViewport();
+});
+
+test('on a spread, Hide again goes back to the page that was begun with', async ({ page }) => {
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await page.goto('/page/3?for=revision');
+  await button(page, 'Hide again').waitFor();
+  await expect(async () => {
+    await page.keyboard.press('Enter');
+    expect(page.url()).toContain('/page/4');
+  }).toPass({ intervals: [50] });
+  await button(page, 'Hide again').click();
+  await expect(page).toHaveURL(/page\/3\?for=revision$/);
 });
 
 test('a spread shows the bookmark of its second page, and its notice covers no button', async ({ page }) => {

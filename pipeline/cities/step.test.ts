@@ -1,4 +1,4 @@
-import { describePoint, searchCities, zoneNear } from '@/domain/prayer/cities';
+import { describePoint, otherZoneNear, searchCities, zoneNear } from '@/domain/prayer/cities';
 import { usableZone } from '@/domain/prayer/time-zone';
 import { cityList } from './step';
 
@@ -42,4 +42,12 @@ test.each([
 
 test('Jayapura takes its own zone, where the map gives Papua New Guinea’s', () => {
   expect(zoneNear(list, { latitude: -2.53, longitude: 140.72 })).toBe('Asia/Jayapura');
+});
+
+test.each([
+  { place: 'Akhaura, by India’s border', latitude: 23.87, longitude: 91.21, device: 'Asia/Dhaka', other: undefined },
+  { place: 'Bali’s western tip', latitude: -8.17, longitude: 114.44, device: 'Asia/Makassar', other: undefined },
+  { place: 'Tromsø airport', latitude: 69.68, longitude: 18.92, device: 'Europe/London', other: 'Europe/Oslo' },
+])('at $place, a device on $device is doubted in favour of $other', ({ device, other, ...point }) => {
+  expect(otherZoneNear(list, point, device, Date.parse('2027-06-21'))).toBe(other);
 });

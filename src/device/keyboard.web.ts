@@ -3,9 +3,11 @@ import type { keyboard as native } from './keyboard';
 const TAKES_EVERY_KEY = 'input, textarea, [role=slider]';
 const TAKES_PRESSES = 'button, a, [role=button], [role=switch], [role=radio], [role=checkbox], [role=tab]';
 
+const isChord = ({ ctrlKey, metaKey, altKey }: KeyboardEvent): boolean => ctrlKey || metaKey || altKey;
+
 /** A control that was clicked keeps the focus, but only one reached by the Tab key is meant to get presses. */
 let hasTabbed = false;
-document.addEventListener('keydown', ({ key }) => (hasTabbed ||= key === 'Tab'), true);
+document.addEventListener('keydown', (event) => (hasTabbed ||= event.key === 'Tab' && !isChord(event)), true);
 document.addEventListener('pointerdown', () => (hasTabbed = false), true);
 
 const isPress = ({ key }: KeyboardEvent): boolean => key === ' ' || key === 'Enter';
@@ -20,7 +22,7 @@ export const keyboard: typeof native = {
   listen: (shortcuts) => {
     function onKey(event: KeyboardEvent): void {
       const action = shortcuts[event.key];
-      if (!action || event.ctrlKey || event.metaKey || event.altKey || belongsToAControl(event)) return;
+      if (!action || isChord(event) || belongsToAControl(event)) return;
       event.preventDefault();
       if (isPress(event)) event.stopPropagation();
       // A held arrow goes on turning pages, but a held space bar counts once.

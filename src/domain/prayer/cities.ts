@@ -1,4 +1,5 @@
 import { distanceKm, type Place, type Point } from './place';
+import { usableZone, zoneOffsetMs } from './time-zone';
 
 /** `key` is the folded name, with any other names, each after a `|`. */
 export type CityRow = readonly [
@@ -91,6 +92,13 @@ function citiesNear(list: CityList, point: Point): { row: CityRow; km: number }[
 export function zoneNear(list: CityList, point: Point): string | undefined {
   const [nearest] = citiesNear(list, point);
   return nearest && nearest.km < ZONE_REACH_KM ? list.zones[nearest.row[5]] : undefined;
+}
+
+/** The zone of the nearest city, unless the device's clock is kept nearby: that city may be across a border. */
+export function otherZoneNear(list: CityList, point: Point, deviceZone: string, now: number): string | undefined {
+  const near = citiesNear(list, point).filter(({ km }) => km < NAME_REACH_KM);
+  const zones = [...new Set(near.map(({ row }) => list.zones[row[5]]!))].flatMap((zone) => usableZone(zone) ?? []);
+  return zones.some((zone) => zoneOffsetMs(now, zone) === zoneOffsetMs(now, deviceZone)) ? undefined : zones[0];
 }
 
 /** The country of the nearest city, and its name or that of a larger one that reaches as far. Empty if none is near. */

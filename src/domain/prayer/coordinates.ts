@@ -67,14 +67,15 @@ export function splitPair(text: string): Readonly<Record<Axis, string>> | undefi
 const FRACTION_OR_LETTER = /\d[.,]\d|[NSEW]/;
 
 /**
- * The two fields' texts, once a pair pasted into either is shared out. While the other field holds something else,
- * only an unmistakable pair replaces it: `31, 52` may as well be a decimal comma with a stray space.
+ * The two fields' texts, once a pair pasted into either is shared out. Whole numbers are no pair, since `31, 52` is likelier
+ * a decimal comma with a stray space. While the other field holds something else, both halves must be unmistakable.
  */
 export function shareOutPair(texts: Readonly<Record<Axis, string>>): Readonly<Record<Axis, string>> {
   const pairIn = (text: string, other: string): ReturnType<typeof splitPair> => {
     const pair = splitPair(text);
     const isAlone = tidy(other) === '' || tidy(other) === tidy(text);
-    return pair && (isAlone || Object.values(pair).every((half) => FRACTION_OR_LETTER.test(half))) ? pair : undefined;
+    const unmistakable = Object.values(pair ?? {}).filter((half) => FRACTION_OR_LETTER.test(half));
+    return unmistakable.length >= (isAlone ? 1 : 2) ? pair : undefined;
   };
   return pairIn(texts.latitude, texts.longitude) ?? pairIn(texts.longitude, texts.latitude) ?? texts;
 }

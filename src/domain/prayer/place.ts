@@ -19,7 +19,7 @@ export const placeSchema = v.object({
     v.object({
       at: v.number(),
       deviceZone: v.string(),
-      /** The zone of the city that it was in, if any. */
+      /** The zone of the cities around it, if none of them kept the device's clock. */
       localZone: v.optional(v.string()),
       isZoneChosen: v.optional(v.boolean()),
     }),

@@ -6,7 +6,7 @@ import MicVocal from 'lucide-react-native/icons/mic-vocal';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { surahOf } from '@/domain/audio/sequence';
-import { ayahLink } from '@/domain/quran/links';
+import { ayahLink, readingLink } from '@/domain/quran/links';
 import { DownloadButton } from '@/parts/download-button';
 import {
   chosenReciterIdAtom,
@@ -124,7 +124,8 @@ export function FullPlayer({ track, onClose }: Readonly<{ track: Track; onClose:
           label={t`Open in the reader`}
           onPress={() => {
             onClose();
-            router.navigate(ayahLink(recitation.step.ayah));
+            const { ayah } = recitation.step;
+            router.navigate(recitation.drill ? readingLink(ayah, { for: 'drill' }) : ayahLink(ayah));
           }}
         />
       )}

@@ -1,10 +1,13 @@
 import { useLingui } from '@lingui/react/macro';
 import { useAtomValue } from 'jotai';
+import Clock from 'lucide-react-native/icons/clock';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { appSettings } from '@/device/app-settings';
-import { withChosenZone } from '@/domain/prayer/place';
+import { missedLocalZone, withChosenZone } from '@/domain/prayer/place';
+import { zoneName } from '@/domain/prayer/time-zone';
+import { useMinute } from '@/parts/use-minute';
 import { showNotice } from '@/services/notices';
 import { isPlaceStaleAtom, locate, locatingAtom } from '@/services/prayer/locate';
 import { coordinatesText, placeName } from '@/services/prayer/names';
@@ -22,13 +25,16 @@ export function PlaceSettings(): ReactNode {
   const place = useAtomValue(placeAtom);
   const locating = useAtomValue(locatingAtom);
   const isStale = useAtomValue(isPlaceStaleAtom);
+  const now = useMinute();
+  const localZone = place && missedLocalZone(place, now);
+  const name = place && placeName(place);
   const isManual = !place?.located || isStale;
   const aboutAutomatic = isStale
     ? t`Your location could not be updated, so the last one known is used.`
     : t`Times and reminders follow you when you travel`;
 
   async function setAutomatic(isOn: boolean): Promise<void> {
-    if (!isOn) return void savePlace({ ...place!, located: undefined });
+    if (!isOn) return void savePlace({ ...place!, timeZone: localZone ?? place!.timeZone, located: undefined });
     const outcome = await locate();
     const action = appSettings.canOpen ? { label: t`Settings`, run: appSettings.open } : undefined;
     if (outcome === 'denied') showNotice({ message: t`The app is not allowed to use your location.`, action });
@@ -51,6 +57,14 @@ export function PlaceSettings(): ReactNode {
         />
         {place && (
           <ZoneRow value={place.timeZone} onChange={(timeZone) => savePlace(withChosenZone(place, timeZone))} />
+        )}
+        {localZone && (
+          <Row
+            icon={Clock}
+            title={t`Use the clock of ${name}`}
+            subtitle={zoneName(now, localZone)}
+            onPress={() => savePlace(withChosenZone(place, localZone))}
+          />
         )}
       </Section>
       {isManual && <CitySearch />}

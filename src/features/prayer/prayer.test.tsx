@@ -142,6 +142,19 @@ test('a phone that kept London’s clock in Lahore says so, until a zone is chos
   expect(screen.queryByText(/^Times are on this device’s clock/)).toBeNull();
 });
 
+test.each([
+  { control: /^Use the clock of Lahore/, role: 'button' },
+  { control: /^Automatic location/, role: 'switch' },
+])('$control puts such a phone’s times on Lahore’s clock', async ({ control, role }) => {
+  Object.assign(fakeLocation, { permission: 'granted', point: { latitude: 31.558, longitude: 74.351 } });
+  await reinstallApp('/prayer');
+  await pass(1000);
+  await press(/^Times are on this device’s clock/);
+  await press(control, role);
+  await press('Back');
+  expect(screen.getByTestId('time-fajr')).toHaveTextContent(/^04:/);
+});
+
 test('in Urdu a much-searched city has its Urdu name', async () => {
   deviceLocale.tags.mockReturnValue(['ur-PK']);
   await openInLondon();

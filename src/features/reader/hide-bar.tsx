@@ -5,7 +5,7 @@ import ChevronsLeft from 'lucide-react-native/icons/chevrons-left';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Flag from 'lucide-react-native/icons/flag';
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { isHidden, wordKey, type Hiding } from '@/domain/hifz/hiding';
 import { ayahsIn, type AyahId, type AyahRange } from '@/domain/quran/ayah';
@@ -24,13 +24,17 @@ type Props = Readonly<{
   /** The ayahs in view, and what to do once they all show. */
   inView: AyahRange;
   turnOnward: () => void;
-  onReveal: (ayah: AyahId) => void;
+  /** Hide again goes back to where the revealing began, but not before this. */
+  sheetStart: AyahId;
+  moveTo: (ayah: AyahId) => void;
 }>;
 
-export function HideBar({ hide, hiding, inView, turnOnward, onReveal }: Props): ReactNode {
+export function HideBar({ hide, hiding, inView, turnOnward, sheetStart, moveTo }: Props): ReactNode {
   const { t } = useLingui();
   const { lastRevealed } = hide;
   const isMistake = useAtomValue(mistakesAtom).has(lastRevealed ? wordKey(lastRevealed) : '');
+  const begunAt = useRef<AyahId>(undefined);
+  useEffect(() => void (begunAt.current = undefined), [hide.attempt]);
 
   async function revealNext(extent: 'word' | 'ayah'): Promise<void> {
     for (const ayah of ayahsIn(inView)) {
@@ -38,7 +42,8 @@ export function HideBar({ hide, hiding, inView, turnOnward, onReveal }: Props): 
       const index = words.findIndex((_, at) => isHidden(hiding, { ayah, word: at + 1 }));
       if (index < 0) continue;
       hide.reveal({ ayah, word: index + 1 }, extent);
-      onReveal(ayah);
+      begunAt.current ??= inView.first;
+      moveTo(ayah);
       return AccessibilityInfo.announceForAccessibility(
         extent === 'word' ? words[index]! : words.slice(index).join(' '),
       );
@@ -48,7 +53,10 @@ export function HideBar({ hide, hiding, inView, turnOnward, onReveal }: Props): 
   const nextWord = useStableCallback(() => void revealNext('word'));
   const nextAyah = useStableCallback(() => void revealNext('ayah'));
   const markMistake = useStableCallback(() => void (lastRevealed && toggleMistake(lastRevealed)));
-  const hideAgain = useStableCallback(() => hide.hide(hiding.keepsFirstWords));
+  const hideAgain = useStableCallback(() => {
+    hide.hide(hiding.keepsFirstWords);
+    moveTo(Math.max(sheetStart, Math.min(begunAt.current ?? Infinity, inView.first)) as AyahId);
+  });
   const showAll = useStableCallback(hide.showAll);
   useShortcuts({ ' ': nextWord, Enter: nextAyah, m: markMistake });
 

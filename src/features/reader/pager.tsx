@@ -11,9 +11,8 @@ import {
 } from 'react';
 import { StyleSheet } from 'react-native';
 import { haptics } from '@/device/haptics';
-import { wordAt, type PlacedWord, type Point, type WordRef } from '@/domain/mushaf/layout';
+import { wordAt, type PlacedWord, type Point } from '@/domain/mushaf/layout';
 import { pageLeft, pagesOnSheet, toSheetPoint, turnOfSwipe, type Arrangement } from '@/domain/mushaf/viewport';
-import type { AyahId } from '@/domain/quran/ayah';
 import { PAGE_COUNT, toPageNumber, type PageNumber } from '@/domain/quran/page-number';
 import { useShortcuts } from '@/parts/use-shortcuts';
 import { loadPage } from '@/services/mushaf';
@@ -25,15 +24,13 @@ import { GLIDE_MS, PageMotion } from './page-motion';
 import type { ReadingAids } from './reading-aids';
 import { InViewContext, SheetRow } from './sheet-row';
 import { useDrawnSheets } from './use-drawn-sheets';
-import { usePanToWords } from './use-pan-to-words';
+import { usePanToWords, type Focus } from './use-pan-to-words';
 
 export type PagerControls = Readonly<{ zoomBy: (factor: number) => void }>;
 
 type Props = Readonly<{
   page: PageNumber;
-  /** The reader's place on the page, and the word last revealed. Both are kept in view. */
-  ayah: AyahId;
-  revealed?: WordRef;
+  focus: Focus;
   /** A page that the reader is likely to jump to, which is drawn ahead. */
   expected?: PageNumber;
   arrangement: Arrangement;
@@ -58,7 +55,7 @@ function readAround(page: PageNumber): void {
 }
 
 export function Pager(props: Props): ReactNode {
-  const { page, ayah, revealed, expected, arrangement, aids, onTurn, onTap, onShown, ref } = props;
+  const { page, focus: kept, expected, arrangement, aids, onTurn, onTap, onShown, ref } = props;
   const { room, pagesPerSheet } = arrangement;
   const glides = !useReducedMotion();
   const [motion] = useState(() => new PageMotion());
@@ -84,9 +81,7 @@ export function Pager(props: Props): ReactNode {
     motion.panBy(pannedSheet.current === sheet ? { x: 0, y: 0 } : { x: -Infinity, y: Infinity }, arrangement);
     pannedSheet.current = sheet;
   }, [motion, sheet, arrangement]);
-  const shown = { pages: pagesOnSheet(sheet, arrangement), layouts, arrangement, motion, glides };
-  usePanToWords({ ayah }, shown);
-  usePanToWords(revealed, shown);
+  usePanToWords(kept, { pages: pagesOnSheet(sheet, arrangement), layouts, arrangement, motion, glides });
   useEffect(() => afterPaint(() => readAround(page), REST_MS), [page]);
 
   function zoomTo(zoom: number, focus: Point): void {

@@ -9,8 +9,7 @@ import {
   type ComponentType,
   type ReactNode,
 } from 'react';
-import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 import { bookmarkId } from '@/domain/bookmark';
 import type { WordRef } from '@/domain/mushaf/layout';
 import { AYAH_COUNT, FIRST_AYAH, type AyahId, type AyahRange } from '@/domain/quran/ayah';
@@ -23,7 +22,7 @@ import { toggleBookmark } from '@/services/bookmarks';
 import { goToProblem } from '@/services/go-to-problem';
 import { BadLink } from '@/ui/bad-link';
 import { lazyPart } from '@/ui/lazy-part';
-import { TOUCH_SIZE, useTheme } from '@/ui/theme';
+import { useTheme } from '@/ui/theme';
 import { useStableCallback } from '@/ui/use-stable-callback';
 import { useAfterPaint } from './after-paint';
 import { Pager, type PagerControls } from './pager';
@@ -36,13 +35,11 @@ import { useHideAndReveal } from './use-hide-and-reveal';
 import { useMarks } from './use-marks';
 import { useReader } from './use-reader';
 import { useReadingAids } from './use-reading-aids';
+import { useRoom } from './use-room';
 
 const AyahList = lazyPart(async () => (await import('./ayah-list')).AyahList);
 const HideBar = lazyPart(async () => (await import('./hide-bar')).HideBar);
 const ReaderSheets = lazyPart(async () => (await import('./reader-sheets')).ReaderSheets);
-
-/** A phone on its side, which has width to spare for two bars but no height. */
-const LOW_WINDOW = { width: 640, height: 500 };
 
 /** What other features get to draw their bars at the foot of the reader. */
 export type FootProps = Readonly<{
@@ -61,21 +58,7 @@ export function ReaderScreen({ params, Foot }: Props): ReactNode {
 
 function OpenReader({ link, Foot }: Readonly<{ link: ReaderLink; Foot: Props['Foot'] }>): ReactNode {
   const { colors } = useTheme();
-  const [insets, window] = [useSafeAreaInsets(), useWindowDimensions()];
-  const padding = {
-    paddingTop: insets.top,
-    paddingBottom: insets.bottom,
-    paddingHorizontal: Math.max(insets.left, insets.right),
-  };
-  // The first page is drawn for the room that the header and toolbar usually leave, without waiting to be measured.
-  const [room, setRoom] = useState({
-    width: Math.floor(window.width - 2 * padding.paddingHorizontal),
-    height: Math.floor(window.height - insets.top - insets.bottom - 2 * TOUCH_SIZE - 2),
-  });
-  function measure({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    if (layout.height > 0) setRoom({ width: Math.floor(layout.width), height: Math.floor(layout.height) });
-  }
-
+  const { room, measure, padding, isLow } = useRoom();
   const reader = useReader(link, room);
   const { ayah, view, onSheet, turn } = reader;
   const hide = useHideAndReveal(link.purpose.for);
@@ -92,8 +75,10 @@ function OpenReader({ link, Foot }: Readonly<{ link: ReaderLink; Foot: Props['Fo
     explainWord: useCallback((word: WordRef) => setSheet({ kind: 'tajweed', word }), []),
   });
 
-  // A spread is bookmarked by its second page too.
-  const bookmarked = [ayah, onSheet.last].find((on) => marks.bookmarks.has(bookmarkId({ kind: 'page', ayah: on })));
+  // A spread is bookmarked by either page.
+  const bookmarked = [ayah, onSheet.first, onSheet.last].find((on) =>
+    marks.bookmarks.has(bookmarkId({ kind: 'page', ayah: on })),
+  );
   const actions: Record<ToolbarAction, () => void> = {
     next: () => turn(1),
     previous: () => turn(-1),
@@ -117,7 +102,6 @@ function OpenReader({ link, Foot }: Readonly<{ link: ReaderLink; Foot: Props['Fo
 
   const { first, last } = view === 'page' ? onSheet : { first: ayah, last: ayah };
   const inHeader = useAfterPaint(useMemo(() => ({ first, last }), [first, last]));
-  const isLow = window.height < LOW_WINDOW.height && window.width >= LOW_WINDOW.width;
   return (
     <View role="main" style={[styles.fill, padding, { backgroundColor: colors.page }]}>
       <ReaderHeader {...inHeader} onOptions={openOptions} />
@@ -127,8 +111,7 @@ function OpenReader({ link, Foot }: Readonly<{ link: ReaderLink; Foot: Props['Fo
             <Pager
               ref={pager}
               page={reader.page}
-              ayah={ayah}
-              revealed={hide.lastRevealed}
+              focus={{ ayah, sought: reader.sought, revealed: hide.revealed, attempt: hide.attempt }}
               expected={sheet?.kind === 'go-to' ? sheet.expected : undefined}
               arrangement={reader.arrangement}
               aids={aids}
@@ -157,7 +140,8 @@ function OpenReader({ link, Foot }: Readonly<{ link: ReaderLink; Foot: Props['Fo
               hiding={hide.hiding}
               inView={{ first: view === 'page' ? pageRange(reader.page).first : ayah, last: onSheet.last }}
               turnOnward={actions.next}
-              onReveal={reader.moveTo}
+              moveTo={reader.moveTo}
+              sheetStart={view === 'page' ? onSheet.first : ayah}
             />
           )}
           {(showsToolbar || view !== 'page') && (

@@ -1,14 +1,22 @@
 import { useCallback, useEffect, useState } from 'react';
 import { isHidden, revealAyah, revealWord, type Hiding } from '@/domain/hifz/hiding';
 import type { WordRef } from '@/domain/mushaf/layout';
+import type { AyahId } from '@/domain/quran/ayah';
 import type { Purpose } from '@/domain/quran/links';
 import { recitingAyahAtom } from '@/services/player/state';
 import { store } from '@/services/store';
 
+/** A word, or without one the whole ayah. */
+export type Revealed = Readonly<{ ayah: AyahId; word?: number }>;
+
 export type HideAndReveal = Readonly<{
   /** Undefined while every word shows. */
   hiding?: Hiding;
+  /** What the user last revealed, and the same if it was one word. */
+  revealed?: Revealed;
   lastRevealed?: WordRef;
+  /** How often the words have been hidden anew. */
+  attempt: number;
   /** Hides all words anew, or all but each ayah's first. */
   hide: (keepsFirstWords: boolean) => void;
   showAll: () => void;
@@ -28,7 +36,8 @@ function hidingAtStart(purpose: Purpose['for']): Hiding | undefined {
 
 export function useHideAndReveal(purpose: Purpose['for']): HideAndReveal {
   const [hiding, setHiding] = useState(() => hidingAtStart(purpose));
-  const [lastRevealed, setLastRevealed] = useState<WordRef>();
+  const [revealed, setRevealed] = useState<Revealed>();
+  const [attempt, setAttempt] = useState(0);
 
   const keepsFirstWords = hiding?.keepsFirstWords;
   useEffect(() => {
@@ -49,7 +58,7 @@ export function useHideAndReveal(purpose: Purpose['for']): HideAndReveal {
 
   const reveal = useCallback<HideAndReveal['reveal']>((word, extent) => {
     setHiding((before) => before && (extent === 'word' ? revealWord(before, word) : revealAyah(before, word.ayah)));
-    setLastRevealed(extent === 'word' ? word : undefined);
+    setRevealed(extent === 'word' ? word : { ayah: word.ayah });
   }, []);
 
   const tap = useCallback<HideAndReveal['tap']>(
@@ -63,7 +72,13 @@ export function useHideAndReveal(purpose: Purpose['for']): HideAndReveal {
 
   function hide(keepsFirst: boolean): void {
     setHiding({ keepsFirstWords: keepsFirst, revealed: new Set() });
-    setLastRevealed(undefined);
+    setRevealed(undefined);
+    setAttempt(attempt + 1);
   }
-  return { hiding, lastRevealed, hide, showAll: () => setHiding(undefined), reveal, tap };
+  function showAll(): void {
+    setHiding(undefined);
+    setRevealed(undefined);
+  }
+  const lastRevealed = revealed?.word ? (revealed as WordRef) : undefined;
+  return { hiding, revealed, lastRevealed, attempt, hide, showAll, reveal, tap };
 }

@@ -4,6 +4,7 @@ import type { Wording } from './use-phrases';
 
 /** Longer phrases are set smaller and without their meaning, to leave room for the count. */
 const SHORT_PHRASE = 40;
+const LEAST_SIZE = 12;
 
 export function PhraseText({ name, arabic, translation, scale }: Wording & Readonly<{ scale: number }>): ReactNode {
   const isShort = name.length <= SHORT_PHRASE;
@@ -19,7 +20,7 @@ export function PhraseText({ name, arabic, translation, scale }: Wording & Reado
         <Text
           {...centred}
           variant={isShort ? 'label' : 'caption'}
-          size={(!isShort ? 13 : arabic ? 15 : 24) * scale}
+          size={Math.max(LEAST_SIZE, (!isShort ? 13 : arabic ? 15 : 24) * scale)}
           language="en"
           tone="onFeatureGold"
         >
@@ -27,7 +28,7 @@ export function PhraseText({ name, arabic, translation, scale }: Wording & Reado
         </Text>
       )}
       {isShort && !!translation && (
-        <Text {...centred} variant="caption" size={13 * scale} language="en" tone="onFeature">
+        <Text {...centred} variant="caption" size={Math.max(LEAST_SIZE, 13 * scale)} language="en" tone="onFeature">
           {translation}
         </Text>
       )}

@@ -1,7 +1,7 @@
 import { atom } from 'jotai';
 import { deviceZone } from '@/device/device-zone';
 import { location } from '@/device/location';
-import { describePoint, zoneNear } from '@/domain/prayer/cities';
+import { describePoint, otherZoneNear } from '@/domain/prayer/cities';
 import { needsLocating, type Place, type Point } from '@/domain/prayer/place';
 import { store } from '../store';
 import { cityList } from './cities';
@@ -29,7 +29,7 @@ async function adopt({ latitude, longitude }: Point, before: Place | undefined):
   const located = {
     at: Date.now(),
     deviceZone: zone,
-    localZone: zoneNear(list, { latitude, longitude }),
+    localZone: otherZoneNear(list, { latitude, longitude }, zone, Date.now()),
     isZoneChosen,
   };
   setPlace({ latitude, longitude, ...near, timeZone: keepsZone ? latest.timeZone : zone, located });

@@ -43,3 +43,15 @@ test('a painter that fails to load is told of, and Try again draws the page', as
   await button(page, 'Try again').click();
   await pageInView(page, 10);
 });
+
+for (const link of ['/ayah/1/2', '/ayah/2/3', '/ayah/2/7']) {
+  test(`the highlight at ${link} can be seen through the page`, async ({ page }) => {
+    await page.goto(link);
+    await page.getByTestId(/^mushaf-page-/).waitFor();
+    const band = page.getByTestId('band-selected').first();
+    const clip = await band.boundingBox();
+    const highlighted = await page.screenshot({ clip });
+    await band.evaluate(({ style }) => (style.visibility = 'hidden'));
+    expect(highlighted.equals(await page.screenshot({ clip }))).toBe(false);
+  });
+}

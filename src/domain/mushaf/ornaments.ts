@@ -80,9 +80,15 @@ export function pageFrame(corner: Point, cell: number, columns: number, rows: nu
   )
     .filter(([column, row]) => column === 0 || row === 0 || column === columns - 1 || row === rows - 1)
     .map(([column, row]) => ({ x: box.x + (column + 0.5) * cell, y: box.y + (row + 0.5) * cell }));
+  // The inside stays unpainted, since highlights lie under the page.
+  const sides = [
+    { ...box, height: cell },
+    { ...box, width: cell },
+    { ...box, y: box.y + box.height - cell, height: cell },
+    { ...box, x: box.x + box.width - cell, width: cell },
+  ];
   return [
-    { path: rectangle(box), tone: 'accentSoft' },
-    { path: rectangle(box, cell), tone: 'page' },
+    { path: sides.map((side) => rectangle(side)).join(''), tone: 'accentSoft' },
     { path: rectangle(box) + rectangle(box, cell), tone: 'gold', strokeWidth: line },
     { path: rectangle(box, -cell * 0.1) + rectangle(box, cell * 1.1), tone: 'accent', strokeWidth: line * 1.6 },
     ...stars(centres, cell / 2, line),

@@ -3,10 +3,11 @@ import { LocaleProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useAtomValue } from 'jotai';
 import { useEffect, useMemo, useState, useSyncExternalStore, type ReactNode } from 'react';
-import { Appearance, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useFontsReady } from '@/device/fonts';
 import { soleInstance } from '@/device/sole-instance';
 import { matchSystemChrome } from '@/device/system-chrome';
+import { systemTheme } from '@/device/system-theme';
 import { themeChoiceAtom } from '@/services/appearance';
 import { languageAtom } from '@/services/locale';
 import { i18n, loadMessages, spokenLanguageAtom } from '@/services/messages';
@@ -16,17 +17,11 @@ import { NoticeToast } from './notice-toast';
 import { OtherTabScreen } from './other-tab-screen';
 import { Runners, type RunnerLoader } from './runners';
 
-function watchAppearance(onChange: () => void): () => void {
-  const subscription = Appearance.addChangeListener(onChange);
-  return () => subscription.remove();
-}
-
 function useChosenTheme(): Theme {
   const choice = useAtomValue(themeChoiceAtom);
   const language = useAtomValue(spokenLanguageAtom);
-  // On the web `useColorScheme` goes by events alone, and can miss a change that falls on a render.
-  const systemTheme = useSyncExternalStore(watchAppearance, Appearance.getColorScheme) === 'dark' ? 'night' : 'light';
-  const name = choice === 'system' ? systemTheme : choice;
+  const ofSystem = useSyncExternalStore(systemTheme.watch, systemTheme.isDark) ? 'night' : 'light';
+  const name = choice === 'system' ? ofSystem : choice;
   return useMemo(() => themeFor(name, language), [name, language]);
 }
 

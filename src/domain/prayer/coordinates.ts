@@ -10,7 +10,6 @@ const MAX_LENGTH = 80;
 const NUMBER = String.raw`(\d+(?:[.,]\d*)?|[.,]\d+)`;
 /** Degrees, then perhaps minutes and seconds, with a sign or a hemisphere on either side. */
 const ANGLE = new RegExp(`^([NSEW])? ?([+-])? ?${NUMBER} ?(?:° ?(?:${NUMBER} ?' ?(?:${NUMBER} ?")?)?)? ?([NSEW])?$`);
-const SPACED_DECIMAL_MARK = /(\d) ?([.,]) ?(\d)/;
 
 function tidy(text: string): string {
   return toWesternDigits(text)
@@ -23,6 +22,7 @@ function tidy(text: string): string {
     .replace(/،/g, ',')
     .replace(/؛/g, ';')
     .replace(/[()\s]+/g, ' ')
+    .replace(/(\d) ?\. ?(\d)/g, '$1.$2')
     .trim()
     .toUpperCase();
 }
@@ -30,7 +30,7 @@ function tidy(text: string): string {
 export function parseCoordinate(text: string, axis: Axis): number | CoordinateProblem {
   if (text.length > MAX_LENGTH) return 'unreadable';
   if (tidy(text) === '') return 'empty';
-  const match = ANGLE.exec(tidy(text).replace(SPACED_DECIMAL_MARK, '$1$2$3'));
+  const match = ANGLE.exec(tidy(text).replace(/(\d) ?, ?(\d)/, '$1,$2'));
   if (!match) return 'unreadable';
   const [, before, sign, ...rest] = match;
   const [degrees = 0, minutes = 0, seconds = 0] = rest.slice(0, 3).map((part) => Number(part?.replace(',', '.') ?? 0));
@@ -49,8 +49,7 @@ export function parseCoordinate(text: string, axis: Axis): number | CoordinatePr
 export function splitPair(text: string): Readonly<Record<Axis, string>> | undefined {
   if (text.length > MAX_LENGTH) return undefined;
   const tidied = tidy(text);
-  if (ANGLE.test(tidied) && parseCoordinate(text, 'latitude') !== 'unreadable') return undefined;
-  if (/\d \.\d|\d\. \d/.test(tidied)) return undefined;
+  if (ANGLE.test(tidied)) return undefined;
   // The plainest separator that splits the text decides.
   for (const separator of [/ ?[;/] ?|, /g, / ?, ?| /g]) {
     const splits = [...tidied.matchAll(separator)]

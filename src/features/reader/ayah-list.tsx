@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import BookText from 'lucide-react-native/icons/book-text';
 import { memo, useLayoutEffect, useRef, useState, type ReactNode, type RefObject } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { WordRef } from '@/domain/mushaf/layout';
 import type { AyahId } from '@/domain/quran/ayah';
 import { pageOf } from '@/domain/quran/pages';
@@ -117,7 +117,7 @@ export function AyahList({
   }
   if (!hasOpened || (props.isTranslated && !texts)) return <Loading />;
   return (
-    <View ref={frame} collapsable={false} style={{ flex: 1 }}>
+    <View ref={frame} collapsable={false} style={styles.fill}>
       <RowAids value={rowAids}>
         <InTurn>
           <ScrollingAyahs key={rowShape} list={list} {...props} />
@@ -126,3 +126,5 @@ export function AyahList({
     </View>
   );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

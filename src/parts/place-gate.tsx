@@ -18,9 +18,9 @@ import { useClockWarning } from './use-clock-warning';
 const openSettings = (): void => router.navigate('/settings/prayer');
 
 /** Says so if the user may no longer be at the place. */
-function PlaceDoubt({ place }: Readonly<{ place: Place }>): ReactNode {
+function PlaceDoubt({ place, showsTimes }: Readonly<{ place: Place; showsTimes?: boolean }>): ReactNode {
   const { t } = useLingui();
-  const clockWarning = useClockWarning(place);
+  const clockWarning = useClockWarning(place, showsTimes);
   const isStale = useAtomValue(isPlaceStaleAtom);
   if (!clockWarning && !isStale) return null;
   return (
@@ -39,8 +39,14 @@ function PlaceDoubt({ place }: Readonly<{ place: Place }>): ReactNode {
   );
 }
 
+type Props = Readonly<{
+  /** Off where only the position matters, and not whose clock is shown. */
+  showsTimes?: boolean;
+  children: (place: Place) => ReactNode;
+}>;
+
 /** Draws its children once there is a place. Until then it looks for one, or offers to set one by hand. */
-export function PlaceGate({ children }: Readonly<{ children: (place: Place) => ReactNode }>): ReactNode {
+export function PlaceGate({ showsTimes, children }: Props): ReactNode {
   const { t } = useLingui();
   const place = useAtomValue(placeAtom);
   const locating = useAtomValue(locatingAtom);
@@ -55,7 +61,7 @@ export function PlaceGate({ children }: Readonly<{ children: (place: Place) => R
   if (place) {
     return (
       <>
-        <PlaceDoubt place={place} />
+        <PlaceDoubt place={place} showsTimes={showsTimes} />
         {children(place)}
       </>
     );

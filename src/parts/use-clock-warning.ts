@@ -9,14 +9,17 @@ import type { LinkRow } from './link-row';
 import { useMinute } from './use-minute';
 
 /** A row for when the device's clock differs from the place's: the user has left, or the clock has not come along. */
-export function useClockWarning(place: Place | undefined): ComponentProps<typeof LinkRow> | undefined {
+export function useClockWarning(
+  place: Place | undefined,
+  showsTimes = true,
+): ComponentProps<typeof LinkRow> | undefined {
   const { t } = useLingui();
   const { formatTime } = useLocale();
   const now = useMinute();
   if (!place) return undefined;
   const zone = deviceZone();
   const mayHaveLeft = isOnAnotherClock(place, now, zone);
-  const placeZone = mayHaveLeft ? place.timeZone : missedLocalZone(place, now);
+  const placeZone = mayHaveLeft ? place.timeZone : showsTimes && missedLocalZone(place, now);
   if (!placeZone) return undefined;
   const [name, there, here] = [placeName(place), formatTime(now, placeZone), formatTime(now, zone)];
   return {

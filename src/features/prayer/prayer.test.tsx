@@ -132,6 +132,10 @@ test('a phone that kept London’s clock in Lahore says so, until a zone is chos
   await reinstallApp('/prayer');
   await pass(1000);
   expect(screen.getByText('It is 14:00 there, but 09:00 on this device.')).toBeOnTheScreen();
+  await restartApp('/qibla');
+  expect(screen.getByTestId('qibla-bearing')).toBeOnTheScreen();
+  expect(screen.queryByText(/^Times are on/)).toBeNull();
+  await restartApp('/prayer');
   await press(/^Times are on this device’s clock, not that of Lahore/);
   await press(/^Time zone/);
   await press(/^Europe\/London/, 'radio');

@@ -28,7 +28,7 @@ export function QiblaScreen(): ReactNode {
   const { t } = useLingui();
   return (
     <Screen title={t`Qibla`}>
-      <PlaceGate>{(place) => <QiblaAt place={place} />}</PlaceGate>
+      <PlaceGate showsTimes={false}>{(place) => <QiblaAt place={place} />}</PlaceGate>
     </Screen>
   );
 }
